@@ -1,0 +1,4 @@
+import { createJavaScriptInterpreter } from "../interpreters/javascript";
+import { serveInterpreter } from "./serveInterpreter";
+
+serveInterpreter(createJavaScriptInterpreter);

@@ -1,0 +1,101 @@
+import { expect, test } from "@playwright/test";
+
+import { loadLevel } from "@/content/loadLevel";
+import { LEVELS } from "@/types/subject";
+
+import { loadAllowedWords, loadDictionary } from "./spelling/dictionaries";
+import {
+  findAccentDependentWords,
+  findBlockMisspellings,
+  findItemMisspellings,
+} from "./spelling/rules";
+
+function formatFailures(contentId, words) {
+  return [...new Set(words)].map((word) => `${contentId}: ${word}`);
+}
+
+async function loadDictionaries(subjectId) {
+  const isDictionaryWord = await loadDictionary(subjectId);
+  const isAllowedWord = loadAllowedWords(subjectId);
+  return {
+    isTargetWord: (word) => isDictionaryWord(word) || isAllowedWord(word),
+    isEnglishWord: await loadDictionary("english"),
+  };
+}
+
+for (const subjectId of ["spanish", "french", "german"]) {
+  test.describe(subjectId, () => {
+    let dictionaries;
+    test.beforeAll(async () => {
+      dictionaries = await loadDictionaries(subjectId);
+    });
+
+    for (const level of LEVELS) {
+      test(`${subjectId} ${level} text passes the spelling dictionaries`, () => {
+        const { lessons, items } = loadLevel(subjectId, level);
+        const lessonFailures = lessons.flatMap(({ id, introduction }) =>
+          formatFailures(
+            id,
+            introduction.flatMap((block) => findBlockMisspellings(block, dictionaries)),
+          ),
+        );
+        const itemFailures = items.flatMap((item) =>
+          formatFailures(item.id, findItemMisspellings(item, dictionaries)),
+        );
+        expect(
+          [...lessonFailures, ...itemFailures],
+          `Correct these words, or list real ones in test/content/allowedWords/${subjectId}.txt`,
+        ).toEqual([]);
+      });
+
+      test(`${subjectId} ${level} sets requiresAccents where an accent distinguishes words`, () => {
+        const failures = loadLevel(subjectId, level)
+          .items.filter((item) => !item.requiresAccents)
+          .flatMap((item) =>
+            formatFailures(item.id, findAccentDependentWords(item, dictionaries.isTargetWord)),
+          );
+        expect(failures, "These answers are other words without their accents").toEqual([]);
+      });
+    }
+  });
+}
+
+test.describe("spelling rules", () => {
+  const BASE_ITEM = { prompt: "", answer: "", options: null, hint: "", explanation: "" };
+  const CHOICE_ITEM = { ...BASE_ITEM, type: "choice", answer: "tuvo" };
+  const FILL_ITEM = { ...BASE_ITEM, type: "fill", prompt: "Ana ___ pan.", answer: "compró" };
+  let dictionaries;
+  test.beforeAll(async () => {
+    dictionaries = await loadDictionaries("spanish");
+  });
+
+  test("reject English in a target-language field", () => {
+    const item = { ...FILL_ITEM, prompt: "Ana ___ cheese." };
+    expect(findItemMisspellings(item, dictionaries)).toEqual(["cheese"]);
+  });
+
+  test("reject a misspelled accepted answer", () => {
+    const item = { ...FILL_ITEM, acceptedAnswers: ["conpró"] };
+    expect(findItemMisspellings(item, dictionaries)).toEqual(["conpró"]);
+  });
+
+  test("skip affixes and letter groups in a mixed field, but not a typo", () => {
+    const item = { ...FILL_ITEM, hint: 'Add **-aste** to **compr-**, say "ny," and recieve.' };
+    expect(findItemMisspellings(item, dictionaries)).toEqual(["recieve"]);
+  });
+
+  test("allow only one malformed word in a distractor", () => {
+    const item = { ...CHOICE_ITEM, options: ["tuvo", "tenió", "hació andó"] };
+    expect(findItemMisspellings(item, dictionaries)).toEqual(["hació", "andó"]);
+  });
+
+  test("allow no malformed word in the distractor of an English answer", () => {
+    const item = { ...CHOICE_ITEM, answer: "Thursday", options: ["Thursday", "Wensday"] };
+    expect(findItemMisspellings(item, dictionaries)).toEqual(["Wensday"]);
+  });
+
+  test("report only an answer word that is another word without its accent", () => {
+    const item = { ...FILL_ITEM, prompt: "Él ___.", answer: "compró jamón" };
+    expect(findAccentDependentWords(item, dictionaries.isTargetWord)).toEqual(["compró"]);
+  });
+});

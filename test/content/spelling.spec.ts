@@ -84,6 +84,13 @@ test.describe("spelling rules", () => {
     expect(findItemMisspellings(item, dictionaries)).toEqual(["recieve"]);
   });
 
+  test("skip a quoted respelling only in the hint of a speak item", () => {
+    const hint = 'Say "grah-syahs."';
+    const speakItem = { ...BASE_ITEM, type: "speak", prompt: "Gracias.", hint };
+    expect(findItemMisspellings(speakItem, dictionaries)).toEqual([]);
+    expect(findItemMisspellings({ ...FILL_ITEM, hint }, dictionaries)).toEqual(["grah-syahs"]);
+  });
+
   test("allow only one malformed word in a distractor", () => {
     const item = { ...CHOICE_ITEM, options: ["tuvo", "tenió", "hació andó"] };
     expect(findItemMisspellings(item, dictionaries)).toEqual(["hació", "andó"]);

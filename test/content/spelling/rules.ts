@@ -16,6 +16,8 @@ const NON_WORD_CHARACTER = /[\d_]/;
 const AFFIX = /^-|-$/;
 /** Up to three letters in bold, code or quotes name a spelling or a sound, such as "sch". */
 const LETTER_GROUP = /(?<!\p{L})(?:\*\*|[`"“])\p{L}{1,3}[.,]?(?:\*\*|[`"”])(?!\p{L})/gu;
+/** In a speak item's hint, a quoted token is a phonetic respelling, such as "twa-let". */
+const RESPELLING = /["“][\p{L}-]+[.,]?["”]/gu;
 const MARKUP = /\*\*|`/g;
 
 function findUnknownWords(text: string, isWord: WordPredicate): string[] {
@@ -79,8 +81,9 @@ export function findItemMisspellings(item: Item, dictionaries: Dictionaries): st
     item.translation ?? "",
   ];
   const { malformedWords, misspelledWords } = classifyDistractorWords(item, dictionaries);
+  const hint = item.type === "speak" ? item.hint.replace(RESPELLING, " ") : item.hint;
   // A hint or explanation may quote a malformed distractor.
-  const feedbackWords = findUnknownMixedWords([item.hint, item.explanation], dictionaries).filter(
+  const feedbackWords = findUnknownMixedWords([hint, item.explanation], dictionaries).filter(
     (word) => !malformedWords.some((malformed) => malformed.toLowerCase() === word.toLowerCase()),
   );
   return [

@@ -1,4 +1,5 @@
 import type { Item } from "@/types/item";
+import type { Submission } from "@/types/submission";
 
 import { isSameCode } from "./codeComparison";
 import {
@@ -85,4 +86,13 @@ export function gradeAnswer(item: Item, given: string): Grade {
   }
   if (item.type === "speak") return { isCorrect: isRightTranscript(item, given) };
   return item.locale ? gradeTypedText(item, given) : { isCorrect: isRightCode(item, given) };
+}
+
+export function gradeSubmission(item: Item, submission: Submission): Grade {
+  return submission.isFailed ? { isCorrect: false } : gradeAnswer(item, submission.given);
+}
+
+/** An empty answer cannot be submitted. For a code item, `given` is output and may be empty. */
+export function isSubmittable(item: Item, { given, isFailed }: Submission): boolean {
+  return isFailed === true || item.type === "code" || given.trim() !== "";
 }

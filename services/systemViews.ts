@@ -21,4 +21,6 @@ export interface SystemViews {
   /** Hosts the sandbox page while the code runner is acquired, and renders nothing otherwise. */
   SandboxHost: ComponentType;
   StackContainer: ComponentType<{ screens: StackScreen[] }>;
+  /** Whether `Animated` can run these views' animations off the JavaScript thread. */
+  hasNativeAnimationDriver: boolean;
 }

@@ -22,3 +22,8 @@ export interface Offer {
   /** The length of the free trial, or null if the user is not eligible for one. */
   trialDays: number | null;
 }
+
+export interface CachedEntitlement extends Entitlement {
+  /** The latest wall-clock time seen since the store last answered. */
+  latestSeenAt: string;
+}

@@ -1,0 +1,76 @@
+import { getPlan } from "@/domain/entitlement";
+import { formatIsoTime, getLaterTime } from "@/domain/time";
+import type { CachedEntitlement, Entitlement } from "@/types/entitlement";
+
+import { readJson, writeJson } from "../persistence/jsonStorage";
+import { ENTITLEMENT_KEY } from "../persistence/keys";
+import { isCachedEntitlement } from "../persistence/recordSchemas";
+import { ignoreFailure, type StoreContext } from "../storeContext";
+import { syncNotifications } from "./syncNotifications";
+
+function publishEntitlement(context: StoreContext, entitlement: CachedEntitlement): void {
+  context.setState({
+    entitlement,
+    plan: getPlan(entitlement, context.services.clock.read().wallMs),
+  });
+}
+
+/** Publishes before writing: a purchase takes effect even if its cache cannot be written. */
+function cacheEntitlement(context: StoreContext, entitlement: CachedEntitlement): Promise<void> {
+  publishEntitlement(context, entitlement);
+  return context.enqueue(async () => {
+    await ignoreFailure(writeJson(context.services.storage, ENTITLEMENT_KEY, entitlement));
+    await syncNotifications(context);
+  });
+}
+
+async function applyStoreAnswer(
+  context: StoreContext,
+  entitlement: Entitlement,
+  requestNumber: number,
+): Promise<void> {
+  if (requestNumber < context.launch.appliedBillingRequest) return;
+  context.launch.appliedBillingRequest = requestNumber;
+  const latestSeenAt = formatIsoTime(context.services.clock.read().wallMs);
+  await cacheEntitlement(context, { ...entitlement, latestSeenAt });
+}
+
+function takeRequestNumber({ launch }: StoreContext): number {
+  launch.billingRequestCount += 1;
+  return launch.billingRequestCount;
+}
+
+/** An unreadable cache counts as none, since the next refresh restores it from the store. */
+export async function loadEntitlement(context: StoreContext): Promise<void> {
+  const result = await readJson(context.services.storage, ENTITLEMENT_KEY, isCachedEntitlement);
+  if (result.status === "valid") publishEntitlement(context, result.value);
+}
+
+/** Online, the store's answer replaces the cache. Offline or on an error, the cache holds. */
+export async function refreshEntitlement(context: StoreContext): Promise<void> {
+  const { billing, network, clock } = context.services;
+  const requestNumber = takeRequestNumber(context);
+  const isOnline = await network.isOnline().catch(() => false);
+  const answer = await billing.getEntitlement().catch(() => null);
+  const cache = context.getState().entitlement;
+
+  // Offline, StoreKit answers from its own cache, which is trusted only if there is no other.
+  if (answer && (isOnline || !cache)) {
+    await applyStoreAnswer(context, answer, requestNumber);
+  } else if (cache) {
+    const latestSeenAt = getLaterTime(cache.latestSeenAt, clock.read().wallMs);
+    await cacheEntitlement(context, { ...cache, latestSeenAt });
+  }
+}
+
+export async function purchasePlan(context: StoreContext, offerId: string): Promise<void> {
+  const entitlement = await context.services.billing.purchase(offerId);
+  await applyStoreAnswer(context, entitlement, takeRequestNumber(context));
+}
+
+/** Resolves to false if there is nothing to restore. */
+export async function restorePlan(context: StoreContext): Promise<boolean> {
+  const entitlement = await context.services.billing.restore();
+  if (entitlement) await applyStoreAnswer(context, entitlement, takeRequestNumber(context));
+  return entitlement !== null;
+}

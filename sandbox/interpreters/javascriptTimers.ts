@@ -1,14 +1,28 @@
 type StartTimer = (callback: () => void, delayMs?: number) => number;
 type TimerCallback = (...args: unknown[]) => void;
 
-const { setTimeout: startTimeout, setInterval: startInterval, clearTimeout: clearTimer } = self;
+const {
+  setTimeout: startTimeout,
+  setInterval: startInterval,
+  clearTimeout: clearTimer,
+  queueMicrotask: startMicrotask,
+} = self;
 
 /**
  * Replaces the global timer functions with ones that track pending timers. Returns a function that
  * resolves once none is pending, which is when Node would exit.
  */
-export function installTrackedTimers(): () => Promise<void> {
+export function installTrackedTimers(onError: (error: unknown) => void): () => Promise<void> {
   const pendingIds = new Set<number>();
+
+  // WebKit hides an exception from evaluated code in the global `error` event, so catch it first.
+  function invokeCallback(callback: TimerCallback, args: unknown[]): void {
+    try {
+      callback(...args);
+    } catch (error) {
+      onError(error);
+    }
+  }
 
   function trackTimer(startTimer: StartTimer, isRepeating: boolean) {
     return (callback: TimerCallback, delayMs?: number, ...args: unknown[]) => {
@@ -17,7 +31,7 @@ export function installTrackedTimers(): () => Promise<void> {
       }
       const id = startTimer(() => {
         if (!isRepeating) pendingIds.delete(id);
-        callback(...args);
+        invokeCallback(callback, args);
       }, delayMs);
       pendingIds.add(id);
       return id;
@@ -33,6 +47,7 @@ export function installTrackedTimers(): () => Promise<void> {
     setInterval: trackTimer(startInterval, true),
     clearTimeout: clearTrackedTimer,
     clearInterval: clearTrackedTimer,
+    queueMicrotask: (callback: TimerCallback) => startMicrotask(() => invokeCallback(callback, [])),
   });
 
   const waitForNextTask = () => new Promise((resolve) => startTimeout(resolve));

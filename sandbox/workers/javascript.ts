@@ -1,4 +1,4 @@
-import { createJavaScriptInterpreter } from "../interpreters/javascript";
+import { interpretJavaScript } from "../interpreters/javascript";
 import { serveInterpreter } from "./serveInterpreter";
 
-serveInterpreter(createJavaScriptInterpreter);
+serveInterpreter(() => interpretJavaScript);

@@ -11,7 +11,8 @@ import { PYODIDE_DIRECTORY } from "./paths";
 /** Blob workers inherit this policy, so it also denies them the network. */
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
-  "script-src 'unsafe-inline' 'unsafe-eval' 'wasm-unsafe-eval'",
+  // `data:` lets the JavaScript worker locate a syntax error.
+  "script-src 'unsafe-inline' 'unsafe-eval' 'wasm-unsafe-eval' data:",
   "worker-src blob:",
   "base-uri 'none'",
   "form-action 'none'",

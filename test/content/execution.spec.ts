@@ -1,5 +1,3 @@
-import { pathToFileURL } from "node:url";
-
 import { expect, test } from "@playwright/test";
 
 import { getDataset } from "@/content/datasets";
@@ -7,7 +5,7 @@ import { loadLevel } from "@/content/loadLevel";
 import { SUBJECTS } from "@/content/subjects";
 import { buildDatasetSource } from "@/domain/datasetSource";
 import { bundleScript } from "@/scripts/sandbox/bundleScript";
-import { SANDBOX_PAGE_PATH } from "@/scripts/sandbox/paths";
+import { SANDBOX_PAGE_URL } from "@/scripts/sandbox/paths";
 import { LEVELS } from "@/types/subject";
 
 import { listIntroductionCases, listItemCases } from "./executionCases";
@@ -21,7 +19,7 @@ function describeResult({ output, error }) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await page.goto(pathToFileURL(SANDBOX_PAGE_PATH).href);
+  await page.goto(SANDBOX_PAGE_URL);
   await page.addScriptTag({ content: await bundleScript("test/content/reusedWorkers.ts") });
 });
 

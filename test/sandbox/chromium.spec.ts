@@ -1,0 +1,4 @@
+import { defineSharedTests } from "./suites";
+import { test } from "./chromiumHost";
+
+defineSharedTests(test);

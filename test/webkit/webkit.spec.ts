@@ -1,0 +1,4 @@
+import { defineSharedTests } from "../sandbox/suites";
+import { test } from "./webkitHost";
+
+defineSharedTests(test);

@@ -1,21 +1,22 @@
 import type { AssetName } from "../protocol";
 
-function decodeBase64(text: string): Uint8Array<ArrayBuffer> {
-  const binary = atob(text);
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);
-  return bytes;
+function readElements(name: AssetName | "assetDecoder"): string[] {
+  const elements = document.querySelectorAll(`script[data-asset="${name}"]`);
+  return Array.from(elements, (element) => element.textContent);
 }
 
-/** Decodes an asset that the build embedded as gzipped, base64-encoded script elements. */
+export function createScriptUrl(parts: BlobPart[]): string {
+  return URL.createObjectURL(new Blob(parts, { type: "text/javascript" }));
+}
+
+const decoderUrl = createScriptUrl(readElements("assetDecoder"));
+
+/** Decodes an embedded asset. Each gets its own worker, so that several decode in parallel. */
 export function readAsset(name: AssetName): Promise<ArrayBuffer> {
-  const elements = document.querySelectorAll(`script[data-asset="${name}"]`);
-  const chunks = Array.from(elements, (element) => decodeBase64(element.textContent));
-  const compressed = new ReadableStream<BufferSource>({
-    start(controller) {
-      chunks.forEach((chunk) => controller.enqueue(chunk));
-      controller.close();
-    },
-  });
-  return new Response(compressed.pipeThrough(new DecompressionStream("gzip"))).arrayBuffer();
+  const decoder = new Worker(decoderUrl);
+  return new Promise<ArrayBuffer>((resolve, reject) => {
+    decoder.onmessage = ({ data }) => resolve(data);
+    decoder.onerror = ({ message }) => reject(new Error(`Cannot decode ${name}: ${message}`));
+    decoder.postMessage(readElements(name));
+  }).finally(() => decoder.terminate());
 }

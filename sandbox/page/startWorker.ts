@@ -1,7 +1,7 @@
 import type { CodeRuntime } from "@/types/subject";
 
 import type { AssetName, WorkerAssets, WorkerMessage } from "../protocol";
-import { readAsset } from "./readAsset";
+import { createScriptUrl, readAsset } from "./readAsset";
 
 export interface SandboxWorker {
   worker: Worker;
@@ -24,9 +24,7 @@ const ASSET_LOADERS: { [Runtime in CodeRuntime]: () => Promise<WorkerAssets[Runt
 };
 
 function loadRuntime(runtime: CodeRuntime) {
-  const scriptUrl = readAsset(`${runtime}Worker`).then((script) =>
-    URL.createObjectURL(new Blob([script], { type: "text/javascript" })),
-  );
+  const scriptUrl = readAsset(`${runtime}Worker`).then((script) => createScriptUrl([script]));
   return { scriptUrl, assets: ASSET_LOADERS[runtime]() };
 }
 

@@ -21,12 +21,16 @@ const CONTENT_SECURITY_POLICY = [
 /** 64 KB as base64. WebKit's parse time grows much faster than the length of an element. */
 const CHUNK_BYTES = 48 * 1024;
 
+function renderDataElement(name: string, text: string): string {
+  return `<script type="text/plain" data-asset="${name}">${text}</script>`;
+}
+
 function renderAsset(name: string, content: string | Uint8Array): string {
   const compressed = gzipSync(content);
   const elements = [];
   for (let offset = 0; offset < compressed.length; offset += CHUNK_BYTES) {
     const chunk = compressed.toString("base64", offset, offset + CHUNK_BYTES);
-    elements.push(`<script type="text/plain" data-asset="${name}">${chunk}</script>`);
+    elements.push(renderDataElement(name, chunk));
   }
   return elements.join("\n");
 }
@@ -49,6 +53,7 @@ export async function renderPage(): Promise<string> {
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
     "<title>Code sandbox</title>",
     ...Object.entries(assets).map(([name, content]) => renderAsset(name, content)),
+    renderDataElement("assetDecoder", await bundleScript("sandbox/workers/assetDecoder.ts")),
     `<script>${await bundleScript("sandbox/page/main.ts")}</script>`,
     "</html>",
   ].join("\n");

@@ -9,7 +9,7 @@ import { SandboxWebView } from "./SandboxWebView";
 jest.mock("react-native-webview", () => {
   const { Component } = jest.requireActual("react");
   return {
-    WebView: class extends Component {
+    WebView: class MockWebView extends Component {
       postMessage = jest.fn();
       render = () => null;
     },

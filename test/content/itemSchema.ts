@@ -54,6 +54,11 @@ function hasOutputExactlyForBlank(item: Partial<ItemRecord>): boolean {
 }
 const OUTPUT_MISMATCH = "expectedOutput must be set if and only if codeSnippet has a blank";
 
+/** Whether each option can run as a whole SQL query. Only SQL items have a `datasetId`. */
+function hasRunnableOptions(item: Partial<ItemRecord>): boolean {
+  return item.datasetId !== undefined && item.codeSnippet === undefined && !item.hasProseOptions;
+}
+
 const programmingChoiceSchema = z
   .strictObject({
     ...pickedFields,
@@ -62,7 +67,10 @@ const programmingChoiceSchema = z
     hasProseOptions: flagSchema,
   })
   .refine(hasValidOptions, INVALID_OPTIONS)
-  .refine(hasOutputExactlyForBlank, OUTPUT_MISMATCH)
+  .refine(
+    (item) => hasRunnableOptions(item) || hasOutputExactlyForBlank(item),
+    `${OUTPUT_MISMATCH}, unless options are whole queries on datasetId`,
+  )
   .refine(
     (item) => !item.hasProseOptions || item.options.every(hasBalancedMarkup),
     "options have unbalanced markup",

@@ -12,9 +12,10 @@ const compileAsset = async (name: AssetName) => WebAssembly.compile(await readAs
 
 const ASSET_LOADERS: { [Runtime in CodeRuntime]: () => Promise<WorkerAssets[Runtime]> } = {
   async python() {
-    const [module, snapshot, standardLibrary] = await Promise.all([
-      compileAsset("pythonModule"),
+    // The snapshot takes longest to decode, so it starts first.
+    const [snapshot, module, standardLibrary] = await Promise.all([
       readAsset("pythonSnapshot"),
+      compileAsset("pythonModule"),
       readAsset("pythonStandardLibrary"),
     ]);
     return { module, snapshot, standardLibrary };
@@ -24,8 +25,9 @@ const ASSET_LOADERS: { [Runtime in CodeRuntime]: () => Promise<WorkerAssets[Runt
 };
 
 function loadRuntime(runtime: CodeRuntime) {
+  const assets = ASSET_LOADERS[runtime]();
   const scriptUrl = readAsset(`${runtime}Worker`).then((script) => createScriptUrl([script]));
-  return { scriptUrl, assets: ASSET_LOADERS[runtime]() };
+  return { scriptUrl, assets };
 }
 
 const loadedRuntimes: Partial<Record<CodeRuntime, ReturnType<typeof loadRuntime>>> = {};

@@ -5,7 +5,7 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser"];
 
 /** Returns `CHROMIUM_PATH` if it is set, otherwise the Chromium executable on `PATH`. */
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
     directories

@@ -1,0 +1,118 @@
+import { useImperativeHandle, type Ref } from "react";
+import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+
+import { RADIUS, SPACING, TYPOGRAPHY } from "@/constants/theme";
+import { applyTypedCode, insertCode } from "@/domain/codeEditing";
+import { highlightLines } from "@/domain/highlighting";
+import { createEditorState } from "@/domain/textEditing";
+import { useTextEditor, type TextEditorHandle } from "@/hooks/useTextEditor";
+import { createThemedStyles, useColors } from "@/hooks/useTheme";
+import { MAX_SOURCE_LENGTH } from "@/types/runResult";
+import type { CodeRuntime } from "@/types/subject";
+
+import { Banner } from "../ui/Banner";
+import { Text } from "../ui/Text";
+import { CodeLine } from "./CodeLine";
+import { RUN_ERROR_MESSAGES } from "./runErrorMessages";
+
+const MIN_LINE_COUNT = 5;
+/** The advance of one Space Mono character, as a fraction of the font size. */
+const CHARACTER_WIDTH = 0.62;
+
+export interface CodeEditorHandle extends TextEditorHandle {
+  reset(): void;
+}
+
+interface CodeEditorProps {
+  ref: Ref<CodeEditorHandle>;
+  starter: string;
+  runtime: CodeRuntime;
+  isEditable: boolean;
+  /** 1-based. */
+  errorLine: number | null;
+  onEdit(source: string): void;
+}
+
+/** A transparent input over highlighted lines. Both wrap at the same width, so they align. */
+export function CodeEditor({
+  ref,
+  starter,
+  runtime,
+  isEditable,
+  errorLine,
+  onEdit,
+}: CodeEditorProps) {
+  const colors = useColors();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { text, isOverLimit, applyEdit, getText, inputRef, inputProps } = useTextEditor({
+    initialText: starter,
+    maxLength: MAX_SOURCE_LENGTH,
+    onEdit,
+  });
+
+  useImperativeHandle(ref, () => ({
+    getText,
+    insert: (insertion) => applyEdit((state) => insertCode(state, insertion, runtime)),
+    reset: () => applyEdit(() => createEditorState(starter)),
+  }));
+
+  const lines = highlightLines(text, runtime);
+  const digitCount = Math.max(2, String(lines.length).length);
+  const gutterWidth =
+    digitCount * CHARACTER_WIDTH * TYPOGRAPHY.code.fontSize * fontScale + SPACING.lg;
+
+  return (
+    <>
+      {isOverLimit && <Banner tone="danger" message={RUN_ERROR_MESSAGES.sourceTooLong} />}
+      <View style={styles.editor}>
+        <View aria-hidden style={styles.lines}>
+          {lines.map((spans, index) => (
+            <View key={index} style={[styles.line, index + 1 === errorLine && styles.errorLine]}>
+              <Text
+                variant="code"
+                color={colors.syntax.comment}
+                style={[styles.lineNumber, { width: gutterWidth }]}
+              >
+                {index + 1}
+              </Text>
+              <CodeLine spans={spans} style={styles.lineText} />
+            </View>
+          ))}
+        </View>
+        <TextInput
+          ref={inputRef}
+          {...inputProps}
+          aria-label="Code editor"
+          multiline
+          scrollEnabled={false}
+          readOnly={!isEditable}
+          keyboardType="ascii-capable"
+          selectionColor={colors.heroTick}
+          onChangeText={(typedText) =>
+            applyEdit((state) => applyTypedCode(state, typedText, runtime), typedText)
+          }
+          style={[styles.input, { left: gutterWidth }]}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  editor: { borderRadius: RADIUS.card, backgroundColor: colors.codeSurface, overflow: "hidden" },
+  lines: { minHeight: MIN_LINE_COUNT * TYPOGRAPHY.code.lineHeight, marginVertical: SPACING.md },
+  line: { flexDirection: "row", paddingRight: SPACING.sm },
+  errorLine: { backgroundColor: colors.codeErrorLine },
+  lineNumber: { paddingRight: SPACING.md, textAlign: "right" },
+  lineText: { flex: 1 },
+  input: {
+    ...StyleSheet.absoluteFill,
+    ...TYPOGRAPHY.code,
+    right: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingBottom: 0,
+    paddingHorizontal: 0,
+    color: colors.transparent,
+  },
+}));

@@ -1,0 +1,19 @@
+import type { Phrase } from "@/types/lesson";
+
+import { Row, RowGroup } from "../ui/Row";
+import { SpeakerButton } from "./SpeakerButton";
+
+export function PhraseList({ phrases, locale }: { phrases: Phrase[]; locale: string }) {
+  return (
+    <RowGroup>
+      {phrases.map(({ text, translation }) => (
+        <Row
+          key={text}
+          title={text}
+          subtitle={translation}
+          trailing={<SpeakerButton text={text} locale={locale} />}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,22 @@
+import { Switch } from "react-native";
+
+import { useColors } from "@/hooks/useTheme";
+
+interface ToggleProps {
+  label: string;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+export function Toggle({ label, isOn, onChange }: ToggleProps) {
+  const colors = useColors();
+  return (
+    <Switch
+      aria-label={label}
+      value={isOn}
+      onValueChange={onChange}
+      trackColor={{ true: colors.accent, false: colors.borderStrong }}
+      style={{ alignSelf: "center" }}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import { ServicesContext } from "@/context/ServicesContext";
+import type { Services } from "@/services/services";
+
+import { useRequiredContext } from "./useRequiredContext";
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, "ServicesContext");
+}

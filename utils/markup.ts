@@ -1,0 +1,27 @@
+import { BLANK } from "@/types/item";
+
+export interface MarkupSpan {
+  type: "plain" | "code" | "bold" | "blank";
+  text: string;
+}
+
+const MARKUP = new RegExp(`(\`[^\`]+\`|\\*\\*[^*]+\\*\\*|${BLANK})`);
+
+/** Splits course prose into spans of `code`, **bold**, blanks and plain text. */
+export function parseMarkup(markup: string): MarkupSpan[] {
+  // `split` puts the captured delimiters at the odd indexes.
+  return markup.split(MARKUP).map((text, index) => {
+    if (index % 2 === 0) return { type: "plain", text };
+    if (text === BLANK) return { type: "blank", text };
+    return text.startsWith("`")
+      ? { type: "code", text: text.slice(1, -1) }
+      : { type: "bold", text: text.slice(2, -2) };
+  });
+}
+
+/** Returns the text as a screen reader should say it. */
+export function removeMarkup(markup: string): string {
+  return parseMarkup(markup)
+    .map((span) => (span.type === "blank" ? "blank" : span.text))
+    .join("");
+}

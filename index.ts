@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { App } from "@/app/App";
 import {
@@ -45,4 +46,10 @@ const services: Services = {
   views: { SandboxHost, StackContainer, TokenLabel, hasNativeAnimationDriver: true },
 };
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() =>
+  createElement(
+    SafeAreaProvider,
+    { initialMetrics: initialWindowMetrics },
+    createElement(App, { services }),
+  ),
+);

@@ -1,0 +1,68 @@
+import { Banner } from "@/components/ui/Banner";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useOpenSettings } from "@/hooks/useOpenSettings";
+import { useStoreActions, useStoreState } from "@/hooks/useStore";
+
+import { useAppNavigation } from "../navigation/routes";
+
+/** Says so whenever the locks or the stored data are not what the user expects. */
+export function HomeBanners() {
+  const navigation = useAppNavigation();
+  const { requestAuthorization, syncShield, dismissDamagedProgressNotice } = useStoreActions();
+  const isRevoked = useStoreState((state) => state.authorization === "denied");
+  const areTokensValid = useStoreState((state) => state.document.restrictions.isActive);
+  const syncFailure = useStoreState((state) => state.syncFailure);
+  const hasDamagedProgress = useStoreState((state) => state.hasDamagedProgress);
+  const openSettings = useOpenSettings();
+  const openPicker = () => navigation.navigate("Restrictions", { opensPicker: true });
+  const retryAction = { label: "Retry", onPress: () => void syncShield() };
+
+  const [allowAccess] = useAsyncAction(async () => {
+    if (await requestAuthorization()) openPicker();
+  });
+
+  return (
+    <>
+      {isRevoked && (
+        <Banner
+          title="Screen Time access is off"
+          message="Your apps aren’t locked. You can still learn and earn."
+          actions={[
+            { label: "Allow access", onPress: allowAccess },
+            { label: "Open Settings", onPress: openSettings },
+          ]}
+        />
+      )}
+      {!isRevoked && !areTokensValid && (
+        <Banner
+          title="Choose your apps again"
+          message="Your iPhone forgot them when access was turned off, so nothing is locked."
+          actions={[{ label: "Choose apps", onPress: openPicker }]}
+        />
+      )}
+      {syncFailure === "storageFailed" && (
+        <Banner
+          tone="danger"
+          title="Your minutes couldn’t be updated"
+          message="Free up some space on your iPhone. Nothing is lost."
+          actions={[retryAction]}
+        />
+      )}
+      {syncFailure && syncFailure !== "storageFailed" && !isRevoked && (
+        <Banner
+          tone="danger"
+          title="Your locks couldn’t be checked"
+          message="Screen Time didn’t respond, so your apps may be open."
+          actions={[retryAction]}
+        />
+      )}
+      {hasDamagedProgress && (
+        <Banner
+          title="Some progress couldn’t be read"
+          message="Part of your lesson or review progress starts over. Your minutes and locks are safe."
+          actions={[{ label: "OK", onPress: dismissDamagedProgressNotice }]}
+        />
+      )}
+    </>
+  );
+}

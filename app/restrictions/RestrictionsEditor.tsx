@@ -1,0 +1,153 @@
+import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Confirmation } from "@/components/ui/Confirmation";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Footer, Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import {
+  addItem,
+  countItems,
+  findPlanRefusal,
+  findSaveRefusal,
+  getActiveSelection,
+  removeItem,
+  subtractItems,
+} from "@/domain/restrictions";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useServices } from "@/hooks/useServices";
+import { useStoreActions, useStoreState } from "@/hooks/useStore";
+import { useToast } from "@/hooks/useToast";
+
+import { useAppNavigation } from "../navigation/routes";
+import { DraftList } from "./DraftList";
+import { LimitBanner } from "./LimitBanner";
+import { NotificationPrompt } from "./NotificationPrompt";
+import { RemovalConfirmation } from "./RemovalConfirmation";
+
+type Step =
+  | { name: "editing" | "confirmingRemoval" | "askingForNotifications" | "saved" }
+  | { name: "confirmingDiscard"; action: NavigationAction };
+
+const EDITING: Step = { name: "editing" };
+
+export function RestrictionsEditor({
+  header,
+  opensPicker,
+}: {
+  header: ReactNode;
+  opensPicker: boolean;
+}) {
+  const navigation = useAppNavigation();
+  const { screenTime, haptics } = useServices();
+  const { saveRestrictions } = useStoreActions();
+  const showToast = useToast();
+  const plan = useStoreState((state) => state.plan);
+  const canAskForNotifications = useStoreState(
+    (state) => state.notificationPermission === "undetermined",
+  );
+  const saved = getActiveSelection(useStoreState((state) => state.document.restrictions));
+  const [draft, setDraft] = useState(saved);
+  const [step, setStep] = useState<Step>(EDITING);
+
+  const droppedItems = subtractItems(saved, draft);
+  const hasChanges = droppedItems.length + subtractItems(draft, saved).length > 0;
+  const refusal = findSaveRefusal(draft, saved, plan);
+  const isDowngraded = findPlanRefusal(saved, plan) !== null;
+  const mustTrim = isDowngraded && findPlanRefusal(draft, plan) !== null;
+
+  const [openPicker] = useAsyncAction(async () => {
+    const selection = await screenTime.pickSelection(draft);
+    if (selection) setDraft(selection);
+  });
+
+  const reportRefusal = () => {
+    haptics.play("wrong");
+    showToast({ text: "Not saved. That’s more than you can lock.", tone: "danger" });
+    setStep(EDITING);
+  };
+
+  const saveDraft = async () => {
+    const isFirstSave = countItems(saved) === 0;
+    if ((await saveRestrictions(draft)) !== "saved") reportRefusal();
+    else
+      setStep({ name: isFirstSave && canAskForNotifications ? "askingForNotifications" : "saved" });
+  };
+
+  const [requestSave] = useAsyncAction(async () => {
+    if (refusal) reportRefusal();
+    else if (droppedItems.length > 0) setStep({ name: "confirmingRemoval" });
+    else await saveDraft();
+  });
+
+  const keepDroppedItems = () => {
+    setDraft(droppedItems.reduce(addItem, draft));
+    setStep(EDITING);
+  };
+
+  const openPickerIfAsked = useEffectEvent(() => opensPicker && openPicker());
+  useEffect(() => void openPickerIfAsked(), []);
+  useEffect(() => {
+    if (step.name === "saved") navigation.goBack();
+  }, [step, navigation]);
+  usePreventRemove(hasChanges, ({ data }) =>
+    setStep({ name: "confirmingDiscard", action: data.action }),
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Footer>
+          <Button label="Save" isDisabled={!hasChanges} onPress={requestSave} />
+        </Footer>
+      }
+    >
+      {(refusal || mustTrim) && <LimitBanner draft={draft} reason={refusal ?? "downgrade"} />}
+      {countItems(draft) === 0 && (
+        <Card>
+          <EmptyState
+            isCompact
+            icon="apps"
+            title="No apps chosen"
+            message="Pick the ones that pull you in. They stay locked until you spend minutes."
+          />
+        </Card>
+      )}
+      <DraftList draft={draft} plan={plan} onRemove={(item) => setDraft(removeItem(draft, item))} />
+      <Button
+        variant="secondary"
+        icon="add"
+        label={plan === "plus" ? "Choose apps, categories and websites" : "Choose apps"}
+        isDisabled={mustTrim}
+        onPress={openPicker}
+      />
+      <Text variant="caption" isMuted isCentered>
+        Unlatch can’t see which apps these are or what you do in them.
+      </Text>
+      {step.name === "confirmingRemoval" && (
+        <RemovalConfirmation
+          items={droppedItems}
+          hasDelay={!isDowngraded}
+          onKeep={keepDroppedItems}
+          onRemove={saveDraft}
+        />
+      )}
+      {step.name === "askingForNotifications" && (
+        <NotificationPrompt onDone={() => setStep({ name: "saved" })} />
+      )}
+      {step.name === "confirmingDiscard" && (
+        <Confirmation
+          title="Leave without saving?"
+          message="Your locks stay as they were."
+          cancelLabel="Keep editing"
+          confirmLabel="Discard changes"
+          onCancel={() => setStep(EDITING)}
+          onConfirm={() => navigation.dispatch(step.action)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -84,6 +84,24 @@ test("the app's Info.plist has its scheme, usage descriptions and no background 
   expect(info.UIBackgroundModes).toBeUndefined();
 });
 
+test("the app declares a scene, with a delegate class that Expo exports", () => {
+  const { UISceneConfigurations } = readTargetPlist(
+    APP_TARGET,
+    "INFOPLIST_FILE",
+  ).UIApplicationSceneManifest;
+  const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  expect(readText(root, "node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift")).toContain(
+    `@objc(${UISceneDelegateClassName})`,
+  );
+});
+
+test("the app delegate provides the React Native factory, and leaves the start to the scene", () => {
+  const source = readText(root, "ios/Unlatch/AppDelegate.swift");
+  expect(source).toContain("class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {");
+  expect(source).toContain("reactNativeFactory = factory");
+  expect(source).not.toMatch(/UIWindow\(|startReactNative/);
+});
+
 test("the icon, launch screen and shield assets exist", () => {
   const { UILaunchScreen } = readTargetPlist(APP_TARGET, "INFOPLIST_FILE");
   const shieldSource = readText(

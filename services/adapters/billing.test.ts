@@ -27,6 +27,12 @@ test("no subscription is Free", async () => {
   });
 });
 
+test("an unreachable store rejects getEntitlement instead of reporting Free", async () => {
+  const error = Object.assign(new Error("Network error"), { code: "storeUnavailable" });
+  const billing = createBillingWith(null, { getStatus: () => Promise.reject(error) });
+  expect(await billing.getEntitlement().catch(getErrorCode)).toBe("storeUnavailable");
+});
+
 test("a purchase resolves to Plus", async () => {
   expect(await createBillingWith(SUBSCRIPTION).purchase("unlatch.plus.yearly")).toMatchObject({
     plan: "plus",

@@ -4,10 +4,23 @@ import { createScreenTime } from "./screenTime";
 test("getStatus reconciles the shield and reports the authorization", async () => {
   const unlock = { wasLifted: true, endedAt: null };
   const screenTime = createScreenTime({
-    getAuthorization: async () => "notDetermined",
+    getAuthorization: async () => "approved",
     reconcileShield: async () => ({ unlock }),
   });
-  expect(await screenTime.getStatus()).toEqual({ authorization: "notDetermined", unlock });
+  expect(await screenTime.getStatus()).toEqual({ authorization: "approved", unlock });
+});
+
+test.each([
+  ["notDetermined", true, "approved"],
+  ["notDetermined", false, "notDetermined"],
+  ["denied", true, "denied"],
+])("status %s with probe result %s is reported as %s", async (status, probeResult, expected) => {
+  const screenTime = createScreenTime({
+    getAuthorization: async () => status,
+    probeAuthorization: async () => probeResult,
+    reconcileShield: async () => ({ unlock: null }),
+  });
+  expect((await screenTime.getStatus()).authorization).toBe(expected);
 });
 
 test("pickSelection resolves to null when the picker is cancelled", async () => {

@@ -1,14 +1,21 @@
 import type { ScreenTimeModule } from "@/modules/system-services/types";
 
-import type { ScreenTime } from "../screenTime";
+import type { AuthorizationStatus, ScreenTime } from "../screenTime";
 import { translateErrors } from "./nativeErrors";
 
 export function createScreenTime(screenTimeModule: ScreenTimeModule): ScreenTime {
+  /** The store treats a lasting `notDetermined` as a revocation, and discards the selection. */
+  async function getAuthorization(): Promise<AuthorizationStatus> {
+    const status = await screenTimeModule.getAuthorization();
+    if (status !== "notDetermined") return status;
+    return (await screenTimeModule.probeAuthorization()) ? "approved" : status;
+  }
+
   return {
     requestAuthorization: () => translateErrors(screenTimeModule.requestAuthorization()),
     async getStatus() {
       const [authorization, { unlock }] = await translateErrors(
-        Promise.all([screenTimeModule.getAuthorization(), screenTimeModule.reconcileShield()]),
+        Promise.all([getAuthorization(), screenTimeModule.reconcileShield()]),
       );
       return { authorization, unlock };
     },

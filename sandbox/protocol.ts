@@ -36,7 +36,11 @@ export type WorkerMessage =
 
 /** The first message to a worker holds the entry for its runtime. */
 export interface WorkerAssets {
-  python: { module: WebAssembly.Module; snapshot: ArrayBuffer; standardLibrary: ArrayBuffer };
+  python: {
+    module: WebAssembly.Module;
+    snapshotParts: [ArrayBuffer, ArrayBuffer];
+    standardLibrary: ArrayBuffer;
+  };
   javascript: null;
   sql: { module: WebAssembly.Module };
 }
@@ -45,7 +49,8 @@ export interface WorkerAssets {
 export type AssetName =
   | `${CodeRuntime}Worker`
   | "pythonModule"
-  | "pythonSnapshot"
+  | "pythonSnapshot1"
+  | "pythonSnapshot2"
   | "pythonStandardLibrary"
   | "sqlModule";
 

@@ -11,7 +11,12 @@ const INPUT_DIRECTORIES = [
   "sandbox/workers",
   "scripts/sandbox",
 ];
-const INPUT_FILES = ["package-lock.json", "sandbox/protocol.ts", "types/runResult.ts"];
+const INPUT_FILES = [
+  "package-lock.json",
+  "sandbox/packedSnapshot.ts",
+  "sandbox/protocol.ts",
+  "types/runResult.ts",
+];
 
 function hashInputs(): string {
   const directoryFiles = INPUT_DIRECTORIES.flatMap((directory) =>

@@ -12,13 +12,12 @@ const compileAsset = async (name: AssetName) => WebAssembly.compile(await readAs
 
 const ASSET_LOADERS: { [Runtime in CodeRuntime]: () => Promise<WorkerAssets[Runtime]> } = {
   async python() {
-    // The snapshot takes longest to decode, so it starts first.
-    const [snapshot, module, standardLibrary] = await Promise.all([
-      readAsset("pythonSnapshot"),
+    const [module, snapshotParts, standardLibrary] = await Promise.all([
       compileAsset("pythonModule"),
+      Promise.all([readAsset("pythonSnapshot1"), readAsset("pythonSnapshot2")]),
       readAsset("pythonStandardLibrary"),
     ]);
-    return { module, snapshot, standardLibrary };
+    return { module, snapshotParts, standardLibrary };
   },
   javascript: async () => null,
   sql: async () => ({ module: await compileAsset("sqlModule") }),

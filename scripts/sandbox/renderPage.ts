@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
 
+import { packSnapshot } from "@/sandbox/packedSnapshot";
 import type { AssetName } from "@/sandbox/protocol";
 
 import { bundleScript } from "./bundleScript";
@@ -37,10 +38,12 @@ function renderAsset(name: string, content: string | Uint8Array): string {
 
 /** Returns the HTML of the sandbox page, with every interpreter embedded. */
 export async function renderPage(): Promise<string> {
+  const [pythonSnapshot1, pythonSnapshot2] = packSnapshot(await createPythonSnapshot());
   const assets: Record<AssetName, string | Uint8Array> = {
     pythonWorker: await bundleScript("sandbox/workers/python.ts"),
     pythonModule: await readFile(path.join(PYODIDE_DIRECTORY, "pyodide.asm.wasm")),
-    pythonSnapshot: await createPythonSnapshot(),
+    pythonSnapshot1,
+    pythonSnapshot2,
     pythonStandardLibrary: await readFile(path.join(PYODIDE_DIRECTORY, "python_stdlib.zip")),
     javascriptWorker: await bundleScript("sandbox/workers/javascript.ts"),
     sqlWorker: await bundleScript("sandbox/workers/sql.ts"),

@@ -1,13 +1,17 @@
 import { normalizeSource } from "./normalization";
 
-const STRING_LITERAL = /"(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])*'/;
+const STRING_LITERAL = /"(?:\\.|[^"\\])*"|'(?:''|\\.|[^'\\])*'|`(?:\\.|[^`\\])*`/;
+const DECIMAL_NUMBER = /\d*\.\d+/;
 const WORD = /[\w$\u00C0-\u024F]+/;
 const COMPOUND_OPERATOR =
-  /\.\.\.|[=!]==?|=>|->|<>|:=|\?\.|\+\+|--|(?:\*\*|\/\/|&&|\|\||\?\?|<<|>>)=?|[-+*/%<>&|^]=/;
+  /\.\.\.|[=!]==?|=>|->|<>|:=|\?\.|\+\+|--|(?:\*\*|\/\/|&&|\|\||\?\?|<<|>>>?)=?|[-+*/%<>&|^]=/;
 const TOKEN = new RegExp(
-  `${STRING_LITERAL.source}|${WORD.source}|${COMPOUND_OPERATOR.source}|\\S`,
+  [STRING_LITERAL, DECIMAL_NUMBER, WORD, COMPOUND_OPERATOR, /\S/]
+    .map((pattern) => pattern.source)
+    .join("|"),
   "g",
 );
+const TEMPLATE_EXPRESSION = /\$\{([^{}]*)\}/g;
 
 export interface CodeComparisonRules {
   /** If false, case counts only inside single quotes, as in SQL. */
@@ -17,6 +21,9 @@ export interface CodeComparisonRules {
 }
 
 function normalizeToken(token: string, rules: CodeComparisonRules): string {
+  if (token.startsWith("`")) {
+    return token.replace(TEMPLATE_EXPRESSION, (_, code) => `\${${normalizeCode(code, rules)}}`);
+  }
   const isSingleQuoted = token.length > 1 && token.startsWith("'");
   if (isSingleQuoted) return rules.areQuotesInterchangeable ? `"${token.slice(1, -1)}"` : token;
   return rules.isCaseSensitive ? token : token.toLowerCase();

@@ -1,9 +1,11 @@
-import type { Item } from "@/types/item";
+import { BLANK, type Item } from "@/types/item";
 import type { Submission } from "@/types/submission";
 
 import { isSameCode } from "./codeComparison";
 import {
+  normalizeLine,
   normalizeOutput,
+  normalizeSource,
   normalizeSpokenText,
   normalizeTypedText,
   removeAccents,
@@ -38,14 +40,16 @@ function escapeRegExp(text: string): string {
   return text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
 }
 
+/** Matches `given` in decomposed form, in which an accent is a mark after its letter. */
 function isSpellingVariant(expected: string, given: string, requiresAccents: boolean): boolean {
-  const foldAccents = (text: string) => (requiresAccents ? text : removeAccents(text));
   const characterPatterns = Array.from(expected, (character) => {
-    const pattern = escapeRegExp(foldAccents(character));
+    const pattern = requiresAccents
+      ? escapeRegExp(character.normalize("NFD"))
+      : `${escapeRegExp(removeAccents(character))}[\\u0300-\\u036F]*`;
     const substitute = SUBSTITUTES[character];
     return substitute ? `(?:${pattern}|${substitute})` : pattern;
   });
-  return new RegExp(`^${characterPatterns.join("")}$`).test(foldAccents(given));
+  return new RegExp(`^${characterPatterns.join("")}$`).test(given.normalize("NFD"));
 }
 
 function getRightAnswers(item: Item): string[] {
@@ -64,13 +68,36 @@ function gradeTypedText(item: Item, given: string): Grade {
   return spelling ? { isCorrect: true, spelling } : { isCorrect: false };
 }
 
+function normalizeCodeAnswer(text: string): string {
+  return normalizeLine(normalizeSource(text));
+}
+
+function isCaseSensitiveCode(item: Item): boolean {
+  return item.subjectId !== "sql" || (item.isCaseSensitive ?? false);
+}
+
+/** Output is text, not code: `4 - 10` is not `4-10`. */
+function isRightTypedOutput(item: Item, given: string): boolean {
+  const normalize = (text: string) =>
+    normalizeCodeAnswer(isCaseSensitiveCode(item) ? text : text.toLowerCase());
+  return getRightAnswers(item).some((answer) => normalize(answer) === normalize(given));
+}
+
+/** Compares the blank's whole line, because spacing counts if the blank is inside a string. */
 function isRightCode(item: Item, given: string): boolean {
-  const isSql = item.subjectId === "sql";
-  const rules = {
-    isCaseSensitive: !isSql || (item.isCaseSensitive ?? false),
-    areQuotesInterchangeable: !isSql,
+  const [before = "", after = ""] = (item.codeSnippet ?? BLANK).split(BLANK);
+  const isEndOfStatement = /^\s*(;|$)/.test(after);
+  const fillLine = (text: string) => {
+    const code = normalizeCodeAnswer(text);
+    const fragment = isEndOfStatement ? code.replace(/ ?;$/, "") : code;
+    return `${before.split("\n").at(-1)}${fragment}${after.split("\n")[0]}`;
   };
-  return getRightAnswers(item).some((answer) => isSameCode(answer, given, rules));
+  const rules = {
+    isCaseSensitive: isCaseSensitiveCode(item),
+    areQuotesInterchangeable: item.subjectId !== "sql",
+  };
+  const givenLine = fillLine(given);
+  return getRightAnswers(item).some((answer) => isSameCode(fillLine(answer), givenLine, rules));
 }
 
 function isRightTranscript(item: Item, given: string): boolean {
@@ -85,7 +112,9 @@ export function gradeAnswer(item: Item, given: string): Grade {
     return { isCorrect: normalizeOutput(given) === normalizeOutput(item.expectedOutput ?? "") };
   }
   if (item.type === "speak") return { isCorrect: isRightTranscript(item, given) };
-  return item.locale ? gradeTypedText(item, given) : { isCorrect: isRightCode(item, given) };
+  if (item.locale) return gradeTypedText(item, given);
+  if (item.isOutputQuestion) return { isCorrect: isRightTypedOutput(item, given) };
+  return { isCorrect: isRightCode(item, given) };
 }
 
 export function gradeSubmission(item: Item, submission: Submission): Grade {
@@ -94,5 +123,5 @@ export function gradeSubmission(item: Item, submission: Submission): Grade {
 
 /** An empty answer cannot be submitted. For a code item, `given` is output and may be empty. */
 export function isSubmittable(item: Item, { given, isFailed }: Submission): boolean {
-  return isFailed === true || item.type === "code" || given.trim() !== "";
+  return isFailed === true || item.type === "code" || normalizeLine(given) !== "";
 }

@@ -21,15 +21,30 @@ function findCommonIndexes(left: string[], right: string[]): number[] {
   return previousRow.at(-1) ?? [];
 }
 
+/** Joins each run of `heardWords` that spells one of `words`, such as "haupt" and "bahnhof". */
+function joinSplitWords(heardWords: string[], words: string[]): string[] {
+  const joinedWords: string[] = [];
+  for (const heardWord of heardWords) {
+    joinedWords.push(heardWord);
+    const start = joinedWords.findIndex((_, index) =>
+      words.includes(joinedWords.slice(index).join("")),
+    );
+    if (start >= 0) joinedWords.push(joinedWords.splice(start).join(""));
+  }
+  return joinedWords;
+}
+
 /** Splits `phrase` into words, and marks those that `transcript` has in the same order. */
 export function compareWords(phrase: string, transcript: string): ComparedWord[] {
   const words = phrase.split(" ");
+  const normalizedWords = words.map(normalizeSpokenText);
+  const heardWords = transcript.split(/\s+/).map(normalizeSpokenText).filter(Boolean);
   const heardIndexes = findCommonIndexes(
-    words.map(normalizeSpokenText),
-    transcript.split(/\s+/).map(normalizeSpokenText),
+    normalizedWords,
+    joinSplitWords(heardWords, normalizedWords),
   );
   return words.map((text, index) => ({
     text,
-    wasHeard: heardIndexes.includes(index) || normalizeSpokenText(text) === "",
+    wasHeard: heardIndexes.includes(index) || normalizedWords[index] === "",
   }));
 }

@@ -1,7 +1,8 @@
 import type { CodeRuntime } from "@/types/subject";
 
+import { highlightLines } from "./highlighting";
 import { normalizeSource } from "./normalization";
-import { replaceSelection, type EditorState } from "./textEditing";
+import { findEdit, replaceSelection, type EditorState } from "./textEditing";
 
 export const INDENT_UNITS: Record<CodeRuntime, string> = {
   python: "    ",
@@ -10,23 +11,72 @@ export const INDENT_UNITS: Record<CodeRuntime, string> = {
 };
 
 const BLOCK_OPENERS: Record<CodeRuntime, RegExp> = {
-  python: /[:([{]\s*$/,
-  javascript: /[([{]\s*$/,
-  sql: /\(\s*$/,
+  python: /[:([{]$/,
+  javascript: /[([{]$/,
+  sql: /\($/,
 };
+const OPENING_BRACKET = /^[([{]$/;
+const CLOSING_BRACKET = /^[)\]}]$/;
 
-function getLineBeforeCursor({ text, selection }: EditorState): string {
-  const textBeforeCursor = text.slice(0, selection.start);
-  return textBeforeCursor.slice(textBeforeCursor.lastIndexOf("\n") + 1);
+function getLastLine(text: string): string {
+  return text.slice(text.lastIndexOf("\n") + 1);
 }
 
-/** Extends the selection back to the previous indent stop, if only spaces precede the cursor. */
-function selectIndentLevel(state: EditorState, runtime: CodeRuntime): EditorState | null {
-  const line = getLineBeforeCursor(state);
-  if (!/^ +$/.test(line)) return null;
+function getIndent(line: string): string {
+  return line.slice(0, line.length - line.trimStart().length);
+}
+
+/** Returns the lines of `source`, with each string and comment replaced by one character. */
+function maskLiterals(source: string, runtime: CodeRuntime): string[] {
+  return highlightLines(source, runtime).map((spans) =>
+    spans
+      .map(({ kind, text }) => (kind === "string" ? '"' : kind === "comment" ? " " : text))
+      .join(""),
+  );
+}
+
+/** Returns the index of the line that holds the innermost open bracket of `source`. */
+function findOpenBracketLine(source: string, runtime: CodeRuntime): number | undefined {
+  const lineIndexes: number[] = [];
+  maskLiterals(source, runtime).forEach((line, lineIndex) => {
+    for (const character of line) {
+      if (OPENING_BRACKET.test(character)) lineIndexes.push(lineIndex);
+      if (CLOSING_BRACKET.test(character)) lineIndexes.pop();
+    }
+  });
+  return lineIndexes.at(-1);
+}
+
+function insertLineBreak(state: EditorState, runtime: CodeRuntime): EditorState {
+  const prefix = state.text.slice(0, state.selection.start);
+  const code = maskLiterals(prefix, runtime).at(-1) ?? "";
+  const extraIndent = BLOCK_OPENERS[runtime].test(code.trimEnd()) ? INDENT_UNITS[runtime] : "";
+  const indent = getIndent(getLastLine(prefix));
+  return replaceSelection(state, `\n${indent}${extraIndent}`);
+}
+
+/** A bracket that starts its line takes the indent of the line that opened it. */
+function insertClosingBracket(
+  state: EditorState,
+  bracket: string,
+  runtime: CodeRuntime,
+): EditorState {
+  const prefix = state.text.slice(0, state.selection.start);
+  const line = getLastLine(prefix);
+  const lineIndex = line.trim() === "" ? findOpenBracketLine(prefix, runtime) : undefined;
+  if (lineIndex === undefined) return replaceSelection(state, bracket);
+
+  const indent = getIndent(prefix.split("\n")[lineIndex] ?? "");
+  const selection = { ...state.selection, start: prefix.length - line.length };
+  return replaceSelection({ ...state, selection }, indent + bracket);
+}
+
+/** Deletes back to the previous indent stop if only spaces precede `cursor`, or one character. */
+function deleteBackward(text: string, cursor: number, runtime: CodeRuntime): EditorState {
+  const line = getLastLine(text.slice(0, cursor));
   const unitLength = INDENT_UNITS[runtime].length;
-  const start = state.selection.start - (line.length % unitLength || unitLength);
-  return { ...state, selection: { ...state.selection, start } };
+  const deletedLength = /^ +$/.test(line) ? line.length % unitLength || unitLength : 1;
+  return replaceSelection({ text, selection: { start: cursor - deletedLength, end: cursor } }, "");
 }
 
 /** Inserts at the cursor. A line break keeps or deepens the indent, and a closing bracket ends it. */
@@ -35,14 +85,9 @@ export function insertCode(
   insertion: string,
   runtime: CodeRuntime,
 ): EditorState {
-  if (insertion === "\n") {
-    const line = getLineBeforeCursor(state);
-    const indent = line.slice(0, line.length - line.trimStart().length);
-    const extraIndent = BLOCK_OPENERS[runtime].test(line) ? INDENT_UNITS[runtime] : "";
-    return replaceSelection(state, `\n${indent}${extraIndent}`);
-  }
-  const dedented = /^[)\]}]$/.test(insertion) ? selectIndentLevel(state, runtime) : null;
-  return replaceSelection(dedented ?? state, insertion);
+  if (insertion === "\n") return insertLineBreak(state, runtime);
+  if (CLOSING_BRACKET.test(insertion)) return insertClosingBracket(state, insertion, runtime);
+  return replaceSelection(state, insertion);
 }
 
 /** Returns the editor's state after the keyboard has changed its text to `typedText`. */
@@ -51,25 +96,12 @@ export function applyTypedCode(
   typedText: string,
   runtime: CodeRuntime,
 ): EditorState {
-  const { text, selection } = state;
-  const prefix = text.slice(0, selection.start);
-  const suffix = text.slice(selection.end);
-
+  const { text } = state;
+  const { selection, insertion } = findEdit(state, typedText);
   const isBackspace =
-    selection.start === selection.end && typedText === prefix.slice(0, -1) + suffix;
-  const dedented = isBackspace ? selectIndentLevel(state, runtime) : null;
-  if (dedented) return replaceSelection(dedented, "");
-
-  const isInsertion =
-    typedText.length > prefix.length + suffix.length &&
-    typedText.startsWith(prefix) &&
-    typedText.endsWith(suffix);
-  if (isInsertion) {
-    const insertion = typedText.slice(prefix.length, typedText.length - suffix.length);
-    return insertCode(state, normalizeSource(insertion), runtime);
-  }
-
-  const normalizedText = normalizeSource(typedText);
-  const cursor = Math.max(0, normalizedText.length - suffix.length);
-  return { text: normalizedText, selection: { start: cursor, end: cursor } };
+    insertion === "" &&
+    selection.start === selection.end - 1 &&
+    selection.end === state.selection.start;
+  if (isBackspace) return deleteBackward(text, selection.end, runtime);
+  return insertCode({ text, selection }, normalizeSource(insertion), runtime);
 }

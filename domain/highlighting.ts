@@ -24,13 +24,15 @@ const KEYWORDS: Record<CodeRuntime, string> = {
 };
 
 const QUOTED_STRING = /"(?:\\.|[^"\\\n])*"?|'(?:\\.|[^'\\\n])*'?/.source;
+const TRIPLE_QUOTED_STRING = /"""[\s\S]*?(?:"""|$)|'''[\s\S]*?(?:'''|$)/.source;
+const WORD = /[\w$\u00C0-\u024F]+/.source;
 
 /** An unterminated string or comment matches too, because the learner may still be typing it. */
 const PATTERNS: Record<CodeRuntime, { comment: string; string: string }> = {
-  python: { comment: /#.*/.source, string: `${/"""[\s\S]*?(?:"""|$)/.source}|${QUOTED_STRING}` },
+  python: { comment: /#.*/.source, string: `${TRIPLE_QUOTED_STRING}|${QUOTED_STRING}` },
   javascript: {
     comment: /\/\/.*|\/\*[\s\S]*?(?:\*\/|$)/.source,
-    string: `${/`(?:\\.|[^`\\])*`?/.source}|${QUOTED_STRING}`,
+    string: `${/`(?:\\[\s\S]|[^`\\])*`?/.source}|${QUOTED_STRING}`,
   },
   sql: { comment: /--.*|\/\*[\s\S]*?(?:\*\/|$)/.source, string: /'[^'\n]*'?/.source },
 };
@@ -38,7 +40,7 @@ const PATTERNS: Record<CodeRuntime, { comment: string; string: string }> = {
 function createHighlighter(runtime: CodeRuntime): (source: string) => SyntaxSpan[] {
   const keywords = new Set(KEYWORDS[runtime].split(/\s+/));
   const { comment, string } = PATTERNS[runtime];
-  const tokenPattern = new RegExp(`(${comment})|(${string})|(\\d[\\w.]*)|([\\w$]+)|[\\s\\S]`, "g");
+  const tokenPattern = new RegExp(`(${comment})|(${string})|(\\d[\\w.]*)|(${WORD})|[\\s\\S]`, "g");
 
   const classifyToken = (match: RegExpMatchArray, nextCharacter: string): SyntaxKind => {
     const [, commentText, stringText, numberText, word] = match;

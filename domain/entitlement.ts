@@ -35,6 +35,8 @@ export function limitChoice(choice: EarnChoice, plan: Plan): EarnChoice {
 export function getYearlySavingPercent(offers: Offer[]): number {
   const monthly = offers.find((offer) => offer.period === "monthly");
   const yearly = offers.find((offer) => offer.period === "yearly");
-  if (!monthly || !yearly) return 0;
-  return Math.max(0, Math.floor(100 * (1 - yearly.price / (12 * monthly.price))));
+  if (!monthly || !yearly || monthly.price === 0) return 0;
+  const percent = 100 * (1 - yearly.price / (12 * monthly.price));
+  // Without `toFixed`, floating-point error would round an exact 20% down to 19%.
+  return Math.max(0, Math.floor(Number(percent.toFixed(6))));
 }

@@ -3,12 +3,9 @@ import { expect, test } from "@playwright/test";
 import { loadLevel } from "@/content/loadLevel";
 import { LEVELS } from "@/types/subject";
 
+import { findAccentDependentWords, findAddedAccentWords } from "./spelling/accents";
 import { loadAllowedWords, loadDictionary } from "./spelling/dictionaries";
-import {
-  findAccentDependentWords,
-  findBlockMisspellings,
-  findItemMisspellings,
-} from "./spelling/rules";
+import { findBlockMisspellings, findItemMisspellings } from "./spelling/rules";
 
 function formatFailures(contentId, words) {
   return [...new Set(words)].map((word) => `${contentId}: ${word}`);
@@ -52,16 +49,28 @@ for (const subjectId of ["spanish", "french", "german"]) {
         const failures = loadLevel(subjectId, level)
           .items.filter((item) => !item.requiresAccents)
           .flatMap((item) =>
-            formatFailures(item.id, findAccentDependentWords(item, dictionaries.isTargetWord)),
+            formatFailures(item.id, [
+              ...findAccentDependentWords(item, dictionaries.isTargetWord),
+              ...findAddedAccentWords(item, dictionaries.isTargetWord),
+            ]),
           );
-        expect(failures, "These answers are other words without their accents").toEqual([]);
+        expect(failures, "A missing or added accent makes another word of these answers").toEqual(
+          [],
+        );
       });
     }
   });
 }
 
 test.describe("spelling rules", () => {
-  const BASE_ITEM = { prompt: "", answer: "", options: null, hint: "", explanation: "" };
+  const BASE_ITEM = {
+    subjectId: "spanish",
+    prompt: "",
+    answer: "",
+    options: null,
+    hint: "",
+    explanation: "",
+  };
   const CHOICE_ITEM = { ...BASE_ITEM, type: "choice", answer: "tuvo" };
   const FILL_ITEM = { ...BASE_ITEM, type: "fill", prompt: "Ana ___ pan.", answer: "compró" };
   let dictionaries;
@@ -105,4 +114,18 @@ test.describe("spelling rules", () => {
     const item = { ...FILL_ITEM, prompt: "Él ___.", answer: "compró jamón" };
     expect(findAccentDependentWords(item, dictionaries.isTargetWord)).toEqual(["compró"]);
   });
+
+  const ADDED_ACCENT_CASES = [
+    ["report another form of a fill-in's verb", "fill", "hablo", ["habló"]],
+    ["report the accented twin of a short dictation's word", "listen", "Es tu casa.", ["tú"]],
+    ["skip an added accent in a long dictation", "listen", "Nos gusta mucho tu ciudad.", []],
+    ["skip an added accent if another word has one", "fill", "se habían ido", []],
+    ["skip an added accent that spells an unrelated word", "fill", "una", []],
+  ];
+  for (const [title, type, answer, expectedWords] of ADDED_ACCENT_CASES) {
+    test(title, () => {
+      const item = { ...FILL_ITEM, type, answer };
+      expect(findAddedAccentWords(item, dictionaries.isTargetWord)).toEqual(expectedWords);
+    });
+  }
 });

@@ -1,4 +1,3 @@
-import { removeAccents } from "@/domain/normalization";
 import { BLANK, type Item } from "@/types/item";
 import type { IntroductionBlock } from "@/types/lesson";
 
@@ -45,12 +44,12 @@ function fillBlank(item: Item, answer: string): string {
 }
 
 /** The complete text that `answer` produces: a fill-in's sentence, or the dictation itself. */
-function getAnsweredText(item: Item, answer: string): string {
+export function getAnsweredText(item: Item, answer: string): string {
   return item.type === "fill" ? fillBlank(item, answer) : answer;
 }
 
 /** A speak item has none: its `acceptedAnswers` are recognizer output that is never shown. */
-function getTypedAnswers(item: Item): string[] {
+export function getTypedAnswers(item: Item): string[] {
   if (item.options || item.type === "speak") return [];
   return [item.answer, ...(item.acceptedAnswers ?? [])];
 }
@@ -113,16 +112,4 @@ export function findBlockMisspellings(
     default:
       throw new Error(`A language lesson cannot have a block of type "${block.type}".`);
   }
-}
-
-/** Returns the words of the item's typed answers that are other words without their accents. */
-export function findAccentDependentWords(item: Item, isTargetWord: WordPredicate): string[] {
-  const getWords = (answer: string) => getAnsweredText(item, answer).match(/\p{L}+/gu) ?? [];
-  return getTypedAnswers(item).flatMap((answer) => {
-    const unaccentedWords = getWords(removeAccents(answer));
-    return getWords(answer).filter((word, index) => {
-      const unaccentedWord = unaccentedWords[index] ?? word;
-      return unaccentedWord !== word && isTargetWord(unaccentedWord);
-    });
-  });
 }

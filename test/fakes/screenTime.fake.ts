@@ -1,17 +1,17 @@
-import { countItems, EMPTY_SELECTION, hasItem } from "@/domain/restrictions";
-import type { AuthorizationStatus, ScreenTime, SystemUnlock } from "@/services/screenTime";
+import { EMPTY_SELECTION, hasItem, SYSTEM_TOKEN_LIMIT } from "@/domain/restrictions";
+import type { AuthorizationStatus, ScreenTime } from "@/services/screenTime";
 import { ServiceError } from "@/services/serviceError";
 import type { RestrictedItem, TokenSelection } from "@/types/restrictionSet";
 import type { UnlockTarget } from "@/types/unlockSession";
 
 import type { FakeClock } from "./clock.fake";
 import { createEmitter } from "./emitter";
-
-interface FakeUnlock extends SystemUnlock {
-  endAtMs: number;
-  endMonotonicMs: number;
-  bootId: string;
-}
+import {
+  advanceUnlock,
+  createUnlockRecord,
+  getRecordRemainingMs,
+  type UnlockRecord,
+} from "./unlockRecord";
 
 export interface ScreenTimeState {
   authorization: AuthorizationStatus;
@@ -21,10 +21,11 @@ export interface ScreenTimeState {
   isColdStarting: boolean;
   /** What the picker returns. Null is Cancel. */
   pickerAnswer: TokenSelection | null;
+  /** The latest `applyShield` argument. It is kept, without effect, while access is revoked. */
   selection: TokenSelection;
   /** What the shield leaves open at this moment. */
   openTarget: UnlockTarget | null;
-  unlock: FakeUnlock | null;
+  unlock: UnlockRecord | null;
   shieldBalance: number;
   hasEarnRequest: boolean;
   missesMonitorCallback: boolean;
@@ -47,6 +48,7 @@ export function createScreenTimeState(): ScreenTimeState {
   };
 }
 
+/** Follows ShieldController.swift. */
 export function createFakeScreenTime(state: ScreenTimeState, clock: FakeClock) {
   const authorizationChanges = createEmitter();
   let monitorTimeout: ReturnType<typeof setTimeout> | undefined;
@@ -57,33 +59,25 @@ export function createFakeScreenTime(state: ScreenTimeState, clock: FakeClock) {
     clearTimeout(monitorTimeout);
   }
 
-  function relockIfExpired(): void {
-    if (!state.unlock) return;
-    const { endAtMs, endMonotonicMs, bootId } = state.unlock;
-    const now = clock.read();
-    if (now.wallMs >= endAtMs || (now.bootId === bootId && now.monotonicMs >= endMonotonicMs))
-      relock();
+  /** Ends an unlock that has expired, or whose monitors cannot follow a clock change. */
+  function reconcileShield(): void {
+    if (!state.unlock || state.unlock.endedAt) return;
+    const result = advanceUnlock(state.unlock, clock.read());
+    if (result === "expired" || (result === "rescheduled" && state.failsToSchedule)) relock();
   }
 
-  /** Like the system's monitor, it follows the wall clock and runs without the app. */
+  /** Stands for all of the system's callbacks, which run without the app. */
   function runMonitor(): void {
     clearTimeout(monitorTimeout);
     if (!state.unlock || state.unlock.endedAt) return;
-    const delayMs = state.unlock.endAtMs - clock.read().wallMs;
+    const delayMs = getRecordRemainingMs(state.unlock, clock.read());
     if (delayMs > 0) monitorTimeout = setTimeout(runMonitor, Math.min(delayMs, 2 ** 31 - 1));
-    else if (!state.missesMonitorCallback) relock();
+    else if (!state.missesMonitorCallback) reconcileShield();
   }
 
   function setAuthorization(authorization: AuthorizationStatus): void {
     state.authorization = authorization;
-    // Revocation removes every shield.
-    if (authorization !== "approved") state.selection = EMPTY_SELECTION;
     authorizationChanges.emit();
-  }
-
-  function requireAuthorization(): void {
-    if (state.authorization !== "approved")
-      throw new ServiceError("unauthorized", "Not authorized.");
   }
 
   const screenTime: ScreenTime = {
@@ -93,7 +87,7 @@ export function createFakeScreenTime(state: ScreenTimeState, clock: FakeClock) {
       return state.authorization;
     },
     async getStatus() {
-      relockIfExpired();
+      reconcileShield();
       const { unlock } = state;
       return {
         authorization: state.isColdStarting ? "notDetermined" : state.authorization,
@@ -102,26 +96,26 @@ export function createFakeScreenTime(state: ScreenTimeState, clock: FakeClock) {
     },
     pickSelection: async () => state.pickerAnswer,
     async applyShield(selection) {
-      if (countItems(selection) > 0) requireAuthorization();
+      const { appTokens, categoryTokens, webDomainTokens } = selection;
+      const tokenCount = Math.max(appTokens.length, categoryTokens.length, webDomainTokens.length);
+      if (tokenCount > SYSTEM_TOKEN_LIMIT)
+        throw new ServiceError("tooManyTokens", `selection has ${tokenCount} tokens of one kind.`);
       state.selection = selection;
+      reconcileShield();
     },
     async scheduleRelock(endAtMs) {
-      requireAuthorization();
+      relock();
+      state.unlock = null;
+      const unlock = createUnlockRecord(endAtMs, clock.read());
+      if (state.authorization !== "approved")
+        throw new ServiceError("unauthorized", "startMonitoring requires authorization.");
       if (state.failsToSchedule)
         throw new ServiceError("relockNotScheduled", "startMonitoring failed.");
-      const { wallMs, monotonicMs, bootId } = clock.read();
-      state.openTarget = null;
-      state.unlock = {
-        endAtMs,
-        endMonotonicMs: monotonicMs + endAtMs - wallMs,
-        bootId,
-        wasLifted: false,
-        endedAt: null,
-      };
+      state.unlock = unlock;
       runMonitor();
     },
     async clearShield(target) {
-      relockIfExpired();
+      reconcileShield();
       if (!state.unlock || state.unlock.endedAt)
         throw new ServiceError("relockNotScheduled", "No relock is pending.");
       state.unlock.wasLifted = true;
@@ -146,7 +140,8 @@ export function createFakeScreenTime(state: ScreenTimeState, clock: FakeClock) {
     setAuthorization,
     /** Whether opening `item`, a member of the category `categoryToken`, shows the shield. */
     isShielded(item: RestrictedItem, categoryToken?: string): boolean {
-      const { selection, openTarget } = state;
+      const { authorization, selection, openTarget } = state;
+      if (authorization !== "approved") return false;
       const isOpen = (token: string) =>
         openTarget !== null && (openTarget.kind === "all" || openTarget.token === token);
       if (isOpen(item.token)) return false;

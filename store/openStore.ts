@@ -6,6 +6,7 @@ import { createActions, type StoreActions } from "./createActions";
 import { readDocument, type DocumentProblem } from "./persistence/documentStorage";
 import { loadLearningProgress } from "./persistence/learningStorage";
 import {
+  ignoreFailure,
   readLocalTime,
   type StoreContext,
   type StoreServices,
@@ -84,6 +85,9 @@ async function loadStore(services: StoreServices): Promise<OpenResult> {
 }
 
 /** Reads the stored data. It never overwrites a document that it cannot use. */
-export function openStore(services: StoreServices): Promise<OpenResult> {
-  return loadStore(services).catch(() => ({ status: "storageFailed" }));
+export async function openStore(services: StoreServices): Promise<OpenResult> {
+  const result = await loadStore(services).catch((): OpenResult => ({ status: "storageFailed" }));
+  // No `syncShield` runs without a store, and `getStatus` relocks an unlock that has expired.
+  if (result.status !== "ready") await ignoreFailure(services.screenTime.getStatus());
+  return result;
 }

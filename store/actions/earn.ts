@@ -1,7 +1,7 @@
 import { findItem, loadLevel } from "@/content/loadLevel";
 import { SUBJECTS } from "@/content/subjects";
 import { answerQuestion, beginTest, endTest } from "@/domain/earnTest";
-import { getPlan, isLengthAllowed, isLevelAllowed } from "@/domain/entitlement";
+import { isLengthAllowed, isLevelAllowed } from "@/domain/entitlement";
 import { gradeSubmission } from "@/domain/grading";
 import {
   drawQuestionIds,
@@ -15,6 +15,7 @@ import type { Submission } from "@/types/submission";
 
 import { commitDocument } from "../persistence/documentStorage";
 import { ignoreFailure, readLocalTime, type StoreContext } from "../storeContext";
+import { updatePlan } from "./entitlement";
 import { recordMiss } from "./review";
 import { getSpeechAccess } from "./speechAccess";
 
@@ -52,12 +53,11 @@ export async function startEarnTest(
   choice: EarnChoice,
 ): Promise<StartTestResult> {
   await creditInterruptedTest(context);
-  const { document, entitlement } = context.getState();
+  const { document } = context.getState();
   if (document.activeTest) return { status: "started", testId: document.activeTest.id };
 
   const now = readLocalTime(context.services.clock);
-  const plan = getPlan(entitlement, now.wallMs);
-  context.setState({ plan });
+  const plan = updatePlan(context);
   if (!isLevelAllowed(choice.level, plan) || !isLengthAllowed(choice.length, plan)) {
     return { status: "plusRequired" };
   }

@@ -1,6 +1,6 @@
 import { getPlan } from "@/domain/entitlement";
 import { formatIsoTime, getLaterTime } from "@/domain/time";
-import type { CachedEntitlement, Entitlement } from "@/types/entitlement";
+import type { CachedEntitlement, Entitlement, Plan } from "@/types/entitlement";
 
 import { readJson, writeJson } from "../persistence/jsonStorage";
 import { ENTITLEMENT_KEY } from "../persistence/keys";
@@ -8,18 +8,28 @@ import { isCachedEntitlement } from "../persistence/recordSchemas";
 import { ignoreFailure, type StoreContext } from "../storeContext";
 import { syncNotifications } from "./syncNotifications";
 
+/** Publishes `entitlement` with the current time counted as seen, and the plan that follows. */
 function publishEntitlement(context: StoreContext, entitlement: CachedEntitlement): void {
+  const { wallMs } = context.services.clock.read();
   context.setState({
-    entitlement,
-    plan: getPlan(entitlement, context.services.clock.read().wallMs),
+    entitlement: { ...entitlement, latestSeenAt: getLaterTime(entitlement.latestSeenAt, wallMs) },
+    plan: getPlan(entitlement, wallMs),
   });
+}
+
+/** Publishes and returns the plan at this moment, since the cache can expire between refreshes. */
+export function updatePlan(context: StoreContext): Plan {
+  const { entitlement } = context.getState();
+  if (entitlement) publishEntitlement(context, entitlement);
+  return context.getState().plan;
 }
 
 /** Publishes before writing: a purchase takes effect even if its cache cannot be written. */
 function cacheEntitlement(context: StoreContext, entitlement: CachedEntitlement): Promise<void> {
   publishEntitlement(context, entitlement);
   return context.enqueue(async () => {
-    await ignoreFailure(writeJson(context.services.storage, ENTITLEMENT_KEY, entitlement));
+    const { storage } = context.services;
+    await ignoreFailure(writeJson(storage, ENTITLEMENT_KEY, context.getState().entitlement));
     await syncNotifications(context);
   });
 }
@@ -48,7 +58,7 @@ export async function loadEntitlement(context: StoreContext): Promise<void> {
 
 /** Online, the store's answer replaces the cache. Offline or on an error, the cache holds. */
 export async function refreshEntitlement(context: StoreContext): Promise<void> {
-  const { billing, network, clock } = context.services;
+  const { billing, network } = context.services;
   const requestNumber = takeRequestNumber(context);
   const isOnline = await network.isOnline().catch(() => false);
   const answer = await billing.getEntitlement().catch(() => null);
@@ -58,8 +68,7 @@ export async function refreshEntitlement(context: StoreContext): Promise<void> {
   if (answer && (isOnline || !cache)) {
     await applyStoreAnswer(context, answer, requestNumber);
   } else if (cache) {
-    const latestSeenAt = getLaterTime(cache.latestSeenAt, clock.read().wallMs);
-    await cacheEntitlement(context, { ...cache, latestSeenAt });
+    await cacheEntitlement(context, cache);
   }
 }
 

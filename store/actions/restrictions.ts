@@ -1,4 +1,3 @@
-import { getPlan } from "@/domain/entitlement";
 import { findSaveRefusal, getActiveSelection, type SelectionRefusal } from "@/domain/restrictions";
 import { formatIsoTime } from "@/domain/time";
 import { ServiceError } from "@/services/serviceError";
@@ -6,6 +5,7 @@ import type { TokenSelection } from "@/types/restrictionSet";
 
 import { commitDocument } from "../persistence/documentStorage";
 import type { StoreContext } from "../storeContext";
+import { updatePlan } from "./entitlement";
 import { recordRevocation, syncShield } from "./syncShield";
 
 /** Shows the system prompt, outside the queue since the user can leave it open. */
@@ -23,13 +23,12 @@ export async function saveRestrictions(
   context: StoreContext,
   draft: TokenSelection,
 ): Promise<"saved" | SelectionRefusal> {
-  const { document, entitlement, authorization } = context.getState();
+  const { document, authorization } = context.getState();
   if (authorization === "denied") {
     throw new ServiceError("unauthorized", "saveRestrictions requires Screen Time authorization.");
   }
   const { wallMs } = context.services.clock.read();
-  const plan = getPlan(entitlement, wallMs);
-  context.setState({ plan });
+  const plan = updatePlan(context);
   const refusal = findSaveRefusal(draft, getActiveSelection(document.restrictions), plan);
   if (refusal) return refusal;
 

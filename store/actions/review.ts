@@ -49,9 +49,10 @@ export async function loadDueItemIds(context: StoreContext): Promise<string[]> {
   const removedItemIds = dueItemIds.filter((itemId) => !findItem(itemId));
   if (removedItemIds.length === 0) return dueItemIds;
 
-  await updateReviewSchedules(context, (schedule) =>
-    schedule.filter(({ itemId }) => !removedItemIds.includes(itemId)),
-  );
+  await updateReviewSchedules(context, (schedule) => {
+    const keptEntries = schedule.filter(({ itemId }) => !removedItemIds.includes(itemId));
+    return keptEntries.length < schedule.length ? keptEntries : schedule;
+  });
   return loadDueItemIds(context);
 }
 

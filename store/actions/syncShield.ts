@@ -56,7 +56,8 @@ export async function recordUnlockEnd(context: StoreContext): Promise<Refund | n
 
 function isPaidUnlockRunning(context: StoreContext, systemUnlock: SystemUnlock | null): boolean {
   const { document, authorization } = context.getState();
-  if (!document.activeUnlock || authorization === "denied") return false;
+  if (!document.activeUnlock) return false;
+  if (authorization === "denied" || !document.restrictions.isActive) return false;
   if (!systemUnlock?.wasLifted || systemUnlock.endedAt) return false;
   return getRemainingMs(document.activeUnlock, context.services.clock.read()) > 0;
 }
@@ -81,25 +82,30 @@ export async function recordRevocation(context: StoreContext): Promise<void> {
 }
 
 /** The system is corrected before anything is written, so that a full disk leaves nothing open. */
-async function reconcile(context: StoreContext): Promise<void> {
+async function reconcileUnlock(context: StoreContext): Promise<void> {
   const { screenTime } = context.services;
   const status = await screenTime.getStatus();
   context.setState({ authorization: resolveAuthorization(context, status.authorization) });
 
-  const { document, authorization } = context.getState();
-  const isUnlockRunning = isPaidUnlockRunning(context, status.unlock);
-  // An unlock that the monitor ended still needs `endUnlock`, which stops the monitors.
-  const hasUnlockToEnd = document.activeUnlock !== null || status.unlock?.endedAt === null;
-  await ignoreFailure(screenTime.setShieldBalance(document.balance));
-  if (hasUnlockToEnd && !isUnlockRunning) await screenTime.endUnlock();
-  if (authorization === "approved" && document.restrictions.isActive) {
-    await screenTime.applyShield(getActiveSelection(document.restrictions));
+  if (isPaidUnlockRunning(context, status.unlock)) {
+    await ignoreFailure(recordLastSeenTime(context));
+  } else if (context.getState().document.activeUnlock || status.unlock?.endedAt === null) {
+    await screenTime.endUnlock();
+    await recordUnlockEnd(context);
   }
-
-  if (isUnlockRunning) await ignoreFailure(recordLastSeenTime(context));
-  else await recordUnlockEnd(context);
-  await recordRevocation(context);
 }
+
+/** After a new grant this applies the empty selection, which drops the invalid tokens. */
+async function applyRestrictions(context: StoreContext): Promise<void> {
+  const { screenTime } = context.services;
+  const { document, authorization } = context.getState();
+  await ignoreFailure(screenTime.setShieldBalance(document.balance));
+  if (authorization === "denied") return;
+  await screenTime.applyShield(getActiveSelection(document.restrictions));
+}
+
+/** Each step runs even if an earlier one fails. */
+const SYNC_STEPS = [reconcileUnlock, applyRestrictions, recordRevocation, creditInterruptedTest];
 
 /**
  * Brings the store and the system into agreement, and completes whatever a killed process left
@@ -108,9 +114,11 @@ async function reconcile(context: StoreContext): Promise<void> {
 export async function syncShield(context: StoreContext): Promise<void> {
   context.setState({ today: getLocalDay(readLocalTime(context.services.clock)) });
   let syncFailure: StoreState["syncFailure"] = null;
-  for (const step of [reconcile, creditInterruptedTest]) {
+  for (const step of SYNC_STEPS) {
     await step(context).catch((error: unknown) => {
-      syncFailure ??= getErrorCode(error);
+      // A Screen Time failure takes precedence, since it can leave an app open.
+      if (syncFailure === null || syncFailure === "storageFailed")
+        syncFailure = getErrorCode(error);
     });
   }
   context.setState({ syncFailure });

@@ -26,8 +26,9 @@ export async function readDocument(
 /** Replaces an unusable document with an empty one, after copying it to a backup key. */
 export async function replaceDocument(services: StoreServices): Promise<void> {
   const { storage, clock } = services;
-  const text = await storage.read(DOCUMENT_KEY);
-  if (text !== null) await storage.write(getBackupKey(DOCUMENT_KEY, clock.read().wallMs), text);
+  const result = await readJson(storage, DOCUMENT_KEY, isStoredDocument);
+  if (result.status !== "invalid") return;
+  await storage.write(getBackupKey(DOCUMENT_KEY, clock.read().wallMs), result.text);
   await writeJson(storage, DOCUMENT_KEY, createEmptyDocument(services));
 }
 

@@ -21,18 +21,29 @@ async function writeLearningKey(context: StoreContext, key: string, value: unkno
   await writeJson(context.services.storage, key, value);
 }
 
-/** Reads a list. An unreadable one is copied to a backup key, reported, and replaced by `[]`. */
+/** Reads a list. A damaged one is copied to a backup key, reported, and keeps its valid elements. */
 async function readList<T>(context: StoreContext, key: string, isElement: Guard<T>): Promise<T[]> {
   const { storage, clock } = context.services;
   await finishPendingDeletions(context);
   const result = await readJson(storage, key, isArrayOf(isElement));
   if (result.status === "valid") return result.value;
-  if (result.status === "invalid") {
-    await storage.write(getBackupKey(key, clock.read().wallMs), result.text);
-    await writeJson(storage, key, []);
-    context.setState({ hasDamagedProgress: true });
-  }
-  return [];
+  if (result.status === "missing") return [];
+
+  const validElements = Array.isArray(result.value) ? result.value.filter(isElement) : [];
+  await storage.write(getBackupKey(key, clock.read().wallMs), result.text);
+  await writeJson(storage, key, validElements);
+  context.setState({ hasDamagedProgress: true });
+  return validElements;
+}
+
+/** Invalidates the stored counts first, so that a launch after a kill recounts the schedules. */
+async function writeReviewSchedule(
+  context: StoreContext,
+  key: string,
+  entries: ReviewEntry[],
+): Promise<void> {
+  await writeLearningKey(context, REVIEW_COUNTS_KEY, null);
+  await writeLearningKey(context, key, entries);
 }
 
 export async function commitLessonProgress(
@@ -52,14 +63,17 @@ export async function updateReviewSchedules(
   const today = getLocalDay(readLocalTime(context.services.clock));
   const reviewCounts = { ...context.getState().reviewCounts };
   const allEntries: ReviewEntry[] = [];
-  for (const key of keys) {
-    const entries = await readList(context, key, isReviewEntry);
-    const updatedEntries = update(entries, today);
-    if (updatedEntries !== entries) await writeLearningKey(context, key, updatedEntries);
-    reviewCounts[key] = countByDueDay(updatedEntries, today);
-    allEntries.push(...updatedEntries);
+  try {
+    for (const key of keys) {
+      const entries = await readList(context, key, isReviewEntry);
+      const updatedEntries = update(entries, today);
+      if (updatedEntries !== entries) await writeReviewSchedule(context, key, updatedEntries);
+      reviewCounts[key] = countByDueDay(updatedEntries, today);
+      allEntries.push(...updatedEntries);
+    }
+  } finally {
+    context.setState({ reviewCounts });
   }
-  context.setState({ reviewCounts });
   await ignoreFailure(writeLearningKey(context, REVIEW_COUNTS_KEY, reviewCounts));
   return allEntries;
 }

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { setImmediate } from "node:timers";
 
 import { ServiceError } from "@/services/serviceError";
 import { openStore, type Store } from "@/store/openStore";
@@ -52,7 +53,8 @@ export async function runSequence(device: Device, steps: Step[]): Promise<Set<st
       onKill() {
         store = null;
         model.labels.add("kill");
-        endStep();
+        // The step ends once the killed process's pending continuations have run.
+        setImmediate(endStep);
       },
     });
     const result = await openStore(services);

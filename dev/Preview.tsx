@@ -10,6 +10,7 @@ import { device, useDeviceValue } from "./device";
 import { StandInHomeScreen } from "./StandInHomeScreen";
 import { StandInPicker } from "./StandInPicker";
 
+const SMALL_PHONE_MAX_WIDTH = 375;
 const SMALL_PHONE_MAX_HEIGHT = 700;
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
 const LARGE_PHONE_INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
@@ -23,8 +24,9 @@ function StatusBarTime() {
 
 /** The phone's frame, its stand-in system screens, and the controls. `children` is the app. */
 export function Preview({ children }: PropsWithChildren) {
-  const insets =
-    useWindowDimensions().height < SMALL_PHONE_MAX_HEIGHT ? SMALL_PHONE_INSETS : LARGE_PHONE_INSETS;
+  const { width, height } = useWindowDimensions();
+  const isSmallPhone = width <= SMALL_PHONE_MAX_WIDTH && height <= SMALL_PHONE_MAX_HEIGHT;
+  const insets = isSmallPhone ? SMALL_PHONE_INSETS : LARGE_PHONE_INSETS;
   const [isOnHomeScreen, setIsOnHomeScreen] = useState(false);
   const [areControlsOpen, setAreControlsOpen] = useState(false);
 

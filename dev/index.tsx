@@ -17,12 +17,13 @@ import { pickSelection } from "./StandInPicker";
 // Without this, the browser keeps inactive tabs in the layout.
 enableScreens();
 
+device.services.screenTime.pickSelection = pickSelection;
+
 const { codeRunner, SandboxHost } = createIframeSandbox();
 
 const services: Services = {
   ...device.services,
   codeRunner,
-  screenTime: { ...device.services.screenTime, pickSelection },
   views: {
     TokenLabel: FakeTokenLabel,
     StackContainer: BrowserStack,

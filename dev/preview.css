@@ -101,15 +101,21 @@ body > div:not(#root) {
   }
 }
 
-@media (min-width: 860px) {
+@media (min-width: 500px) {
   :root {
     --phone-margin: max(12px, 50vh - 426px);
-    --phone-inset: var(--phone-margin) calc(50vw + 16px) var(--phone-margin) calc(50vw - 409px);
+    --phone-inset: var(--phone-margin) calc(50vw - 196.5px);
     --phone-radius: 44px;
   }
 
   .phone {
     box-shadow: 0 0 0 8px #374151;
+  }
+}
+
+@media (min-width: 860px) {
+  :root {
+    --phone-inset: var(--phone-margin) calc(50vw + 16px) var(--phone-margin) calc(50vw - 409px);
   }
 
   .status-bar button {

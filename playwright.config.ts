@@ -2,6 +2,12 @@ import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "./scripts/findChromium";
 
+const PHONE = {
+  viewport: { width: 393, height: 852 },
+  locale: "en-US",
+  timezoneId: "UTC",
+};
+
 export default defineConfig({
   testMatch: "**/*.spec.ts",
   fullyParallel: true,
@@ -13,8 +19,8 @@ export default defineConfig({
   projects: [
     { name: "content", testDir: "test/content" },
     { name: "sandbox", testDir: "test/sandbox" },
-    { name: "app", testDir: "test/browser" },
-    { name: "screenshots", testDir: "test/screenshots" },
+    { name: "app", testDir: "test/browser", use: PHONE },
+    { name: "screenshots", testDir: "test/screenshots", use: { ...PHONE, deviceScaleFactor: 2 } },
     { name: "webkit", testDir: "test/webkit", workers: 1 },
     { name: "ios", testDir: "test/ios", workers: 1, timeout: 600_000 },
   ],

@@ -10,9 +10,8 @@ import { ServicesContext } from "@/context/ServicesContext";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { Services } from "@/services/services";
 
-import { ErrorBoundary } from "./launch/ErrorBoundary";
+import { RecoverableNavigator } from "./launch/RecoverableNavigator";
 import { StoreGate } from "./launch/StoreGate";
-import { RootNavigator } from "./navigation/RootNavigator";
 
 /** The entry point provides the safe-area insets above this component. */
 export function App({ services }: { services: Services }) {
@@ -27,9 +26,7 @@ export function App({ services }: { services: Services }) {
         <ReduceMotionProvider>
           <ToastProvider>
             <StoreGate>
-              <ErrorBoundary>
-                <RootNavigator />
-              </ErrorBoundary>
+              <RecoverableNavigator />
             </StoreGate>
           </ToastProvider>
         </ReduceMotionProvider>

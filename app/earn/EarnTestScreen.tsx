@@ -10,19 +10,23 @@ import { Confirmation } from "@/components/ui/Confirmation";
 import { Screen } from "@/components/ui/Screen";
 import { findItems } from "@/content/loadLevel";
 import { getEarnedMinutes, MINUTES_PER_ANSWER } from "@/domain/earnTest";
+import { getCreditableMinutes, MAX_BALANCE } from "@/domain/ledger";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { usePreparedAudio } from "@/hooks/usePlayback";
 import { useSandbox } from "@/hooks/useSandbox";
-import { useStoreActions } from "@/hooks/useStore";
+import { useStoreActions, useStoreState } from "@/hooks/useStore";
 import { formatCount } from "@/utils/formatting";
 
 import { useAppNavigation, type RouteProps } from "../navigation/routes";
 import { useEarnTest } from "./useEarnTest";
 
-function describeLeaving(earnedMinutes: number): string {
-  return earnedMinutes > 0
-    ? `You keep the ${formatCount(earnedMinutes, "minute")} you’ve earned so far.`
-    : "You haven’t earned any minutes in it yet.";
+function describeLeaving(earnedMinutes: number, balance: number): string {
+  if (earnedMinutes === 0) return "You haven’t earned any minutes in it yet.";
+  const keptMinutes = getCreditableMinutes(balance, earnedMinutes);
+  const earnedText = `the ${formatCount(earnedMinutes, "minute")} you’ve earned so far`;
+  return keptMinutes < earnedMinutes
+    ? `Your balance stops at ${MAX_BALANCE}, so you keep ${keptMinutes} of ${earnedText}.`
+    : `You keep ${earnedText}.`;
 }
 
 export function EarnTestScreen({ route }: RouteProps<"EarnTest">) {
@@ -30,6 +34,7 @@ export function EarnTestScreen({ route }: RouteProps<"EarnTest">) {
   const navigation = useAppNavigation();
   const { submitEarnAnswer, excludeEarnItemType, leaveEarnTest } = useStoreActions();
   const test = useEarnTest(testId);
+  const balance = useStoreState((state) => state.document.balance);
   const [index, setIndex] = useState(test?.answers.length ?? 0);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
   const [submitAnswer] = useAsyncAction(submitEarnAnswer);
@@ -94,7 +99,7 @@ export function EarnTestScreen({ route }: RouteProps<"EarnTest">) {
       {isConfirmingExit && status === "inProgress" && (
         <Confirmation
           title="End this test?"
-          message={describeLeaving(earnedMinutes)}
+          message={describeLeaving(earnedMinutes, balance)}
           cancelLabel="Keep going"
           confirmLabel="End test"
           onCancel={() => setIsConfirmingExit(false)}

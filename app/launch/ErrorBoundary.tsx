@@ -4,13 +4,20 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Footer, Screen } from "@/components/ui/Screen";
 
+type ErrorBoundaryProps = PropsWithChildren<{ onRecover(): void }>;
+
 /** Replaces the screens with a recovery screen after a render error. The store keeps running. */
-export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
   }
+
+  handleRecovery = () => {
+    this.props.onRecover();
+    this.setState({ hasError: false });
+  };
 
   render() {
     if (!this.state.hasError) return this.props.children;
@@ -18,7 +25,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
       <Screen
         footer={
           <Footer>
-            <Button label="Back to Home" onPress={() => this.setState({ hasError: false })} />
+            <Button label="Back to Home" onPress={this.handleRecovery} />
           </Footer>
         }
       >

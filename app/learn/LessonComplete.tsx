@@ -14,11 +14,15 @@ export function LessonComplete({ lesson, score }: { lesson: Lesson; score: Pract
   const records = useStoreState((state) => state.lessonProgress);
   const nextLesson = findNextLesson(records, getSubjectLessons(subjectId));
 
-  const openLessonList = () =>
-    navigation.popTo("Tabs", {
-      screen: "Learn",
-      params: { screen: "Lessons", params: { subjectId, level }, initial: false, pop: true },
-    });
+  // A lesson also opens from Home and Earn result, so the Learn stack can be on another subject.
+  const openLessonList = () => {
+    const routes = [
+      { name: "Subjects" },
+      { name: "Levels", params: { subjectId } },
+      { name: "Lessons", params: { subjectId, level } },
+    ];
+    navigation.popTo("Tabs", { screen: "Learn", params: { state: { routes } } });
+  };
 
   return (
     <PracticeSummary title="Lesson complete" message={lesson.title} score={score}>

@@ -35,12 +35,12 @@ function buildNavigationTheme(colors: Colors): Theme {
   };
 }
 
-export function RootNavigator() {
+export function RootNavigator({ handlesInitialUrl }: { handlesInitialUrl: boolean }) {
   const theme = buildNavigationTheme(useColors());
   const isOnboarded = useStoreState((state) => state.document.settings.isOnboarded);
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
-  useEarnRequests(navigation, isReady);
+  useEarnRequests(navigation, { isReady, handlesInitialUrl });
 
   return (
     <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>

@@ -1,7 +1,8 @@
 import { StackActions, type NavigationContainerRef } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 
 import { useServices } from "@/hooks/useServices";
+import { useStoreState } from "@/hooks/useStore";
 
 import type { RootRoutes } from "./routes";
 
@@ -10,18 +11,22 @@ const EARN_URL = /^unlatch:\/\/\/?earn\/?(?:[?#].*)?$/i;
 /** Opens Earn setup for the shield's button and for `unlatch://earn`. No other link is handled. */
 export function useEarnRequests(
   navigation: NavigationContainerRef<RootRoutes>,
-  isReady: boolean,
+  { isReady, handlesInitialUrl }: { isReady: boolean; handlesInitialUrl: boolean },
 ): void {
   const { application, screenTime } = useServices();
+  const hasActiveTest = useStoreState((state) => state.document.activeTest !== null);
+
+  const openEarnSetup = useEffectEvent(() => {
+    const routeNames = navigation.getRootState()?.routes.map((route) => route.name) ?? [];
+    // A test from the previous process stays active until the first sync, and has no screen.
+    const isTestRunning = hasActiveTest && routeNames.includes("EarnTest");
+    if (!routeNames.includes("Tabs") || isTestRunning) return;
+    navigation.dispatch(StackActions.popTo("Tabs", { screen: "Earn" }));
+  });
 
   useEffect(() => {
     if (!isReady) return;
 
-    const openEarnSetup = () => {
-      const routeNames = navigation.getRootState()?.routes.map((route) => route.name) ?? [];
-      if (!routeNames.includes("Tabs") || routeNames.includes("EarnTest")) return;
-      navigation.dispatch(StackActions.popTo("Tabs", { screen: "Earn" }));
-    };
     const handleUrl = (url: string | null) => {
       if (url && EARN_URL.test(url)) openEarnSetup();
     };
@@ -30,11 +35,11 @@ export function useEarnRequests(
     };
 
     void checkShieldRequest();
-    void application.getInitialUrl().then(handleUrl, () => undefined);
+    if (handlesInitialUrl) void application.getInitialUrl().then(handleUrl, () => undefined);
     const unsubscribeFunctions = [
       application.subscribeToForeground(checkShieldRequest),
       application.subscribeToUrl(handleUrl),
     ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-  }, [application, screenTime, navigation, isReady]);
+  }, [application, screenTime, isReady, handlesInitialUrl]);
 }

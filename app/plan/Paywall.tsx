@@ -9,6 +9,7 @@ import { Footer, Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { getYearlySavingPercent } from "@/domain/entitlement";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useTheme";
 import type { BillingPeriod, Offer } from "@/types/entitlement";
 import { formatCount } from "@/utils/formatting";
@@ -23,6 +24,7 @@ import { useOffers } from "./useOffers";
 import { usePurchase } from "./usePurchase";
 
 const PERIOD_ORDER: BillingPeriod[] = ["yearly", "monthly"];
+const UNAVAILABLE_TITLE = "Store unavailable";
 
 function describeTerms({ trialDays, priceText, period }: Offer): string {
   const trialText = trialDays ? `${formatCount(trialDays, "day")} free, then ` : "";
@@ -39,6 +41,7 @@ export function Paywall() {
     ? PERIOD_ORDER.flatMap((period) => offers.filter((offer) => offer.period === period))
     : [];
   const selectedOffer = shownOffers.find(({ id }) => id === selectedId) ?? shownOffers[0];
+  useAnnouncement(offers === "unavailable" ? UNAVAILABLE_TITLE : null);
 
   return (
     <Screen
@@ -91,7 +94,7 @@ export function Paywall() {
         <EmptyState
           icon="cloud-offline"
           tone="neutral"
-          title="Store unavailable"
+          title={UNAVAILABLE_TITLE}
           message="Check your connection. Your plan and your minutes are safe."
         />
       )}

@@ -89,12 +89,13 @@ export function RestrictionsEditor({
 
   const openPickerIfAsked = useEffectEvent(() => opensPicker && openPicker());
   useEffect(() => void openPickerIfAsked(), []);
-  useEffect(() => {
-    if (step.name === "saved") navigation.goBack();
-  }, [step, navigation]);
   usePreventRemove(hasChanges, ({ data }) =>
     setStep({ name: "confirmingDiscard", action: data.action }),
   );
+  // After `usePreventRemove`, whose listener must see the saved draft before `goBack` runs.
+  useEffect(() => {
+    if (step.name === "saved") navigation.goBack();
+  }, [step, navigation]);
 
   return (
     <Screen

@@ -1,15 +1,13 @@
 import { useState } from "react";
 
 import { UNLOCK_BLOCKER_REASONS } from "@/constants/labels";
-import { MINUTE_MS } from "@/domain/time";
 import { UNLOCK_DURATIONS } from "@/domain/unlockSession";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useServices } from "@/hooks/useServices";
 import { useStoreActions, useStoreState } from "@/hooks/useStore";
 import { useToast } from "@/hooks/useToast";
-import { readLocalTime } from "@/store/storeContext";
 import type { UnlockTarget } from "@/types/unlockSession";
-import { formatCount, formatLocalTime } from "@/utils/formatting";
+import { formatCount } from "@/utils/formatting";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -17,10 +15,11 @@ import { Section, SplitLine } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { DurationPicker, type Duration } from "./DurationPicker";
+import { RelockTime } from "./RelockTime";
 import { TargetPicker } from "./TargetPicker";
 
 export function UnlockSheet({ onClose }: { onClose(): void }) {
-  const { clock, haptics } = useServices();
+  const { haptics } = useServices();
   const { startUnlock } = useStoreActions();
   const showToast = useToast();
   const restrictions = useStoreState((state) => state.document.restrictions);
@@ -32,7 +31,6 @@ export function UnlockSheet({ onClose }: { onClose(): void }) {
   );
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const minutes = duration === "wholeBalance" ? balance : duration;
-  const endTime = readLocalTime(clock, clock.read().wallMs + minutes * MINUTE_MS);
 
   const [unlock, isUnlocking] = useAsyncAction(async () => {
     const result = await startUnlock(target, minutes);
@@ -51,10 +49,7 @@ export function UnlockSheet({ onClose }: { onClose(): void }) {
         <>
           {errorMessage && <Banner tone="danger" message={errorMessage} />}
           <SplitLine>
-            <Text
-              variant="caption"
-              isMuted
-            >{`Locks again at ${formatLocalTime(endTime, "time")}`}</Text>
+            <RelockTime minutes={minutes} />
             <Text variant="caption" isMuted>{`${balance - minutes} min left after this`}</Text>
           </SplitLine>
           <Button

@@ -8,6 +8,7 @@ import { RADIUS, SPACING } from "@/constants/theme";
 import { useSpring } from "@/hooks/useSpring";
 import { createThemedStyles } from "@/hooks/useTheme";
 
+import { detectDoubleTap } from "./doubleTap";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -57,7 +58,9 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
             testID="sheetBackdrop"
             accessible={false}
             tabIndex={-1}
-            onPress={dismiss}
+            onPress={(event) => {
+              if (!detectDoubleTap(event)) dismiss();
+            }}
             style={styles.root}
           />
         </Animated.View>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren } from "react";
+import { useEffect, useReducer, type PropsWithChildren } from "react";
 import { Animated, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -24,8 +24,18 @@ function Toast({ text, tone }: ToastMessage) {
   );
 }
 
+interface ToastState {
+  message: ToastMessage | null;
+  /** Changes with each message, so that a repeated one is animated and announced again. */
+  key: number;
+}
+
+function replaceMessage({ key }: ToastState, message: ToastMessage | null): ToastState {
+  return { message, key: key + 1 };
+}
+
 export function ToastProvider({ children }: PropsWithChildren) {
-  const [message, setMessage] = useState<ToastMessage | null>(null);
+  const [{ message, key }, setMessage] = useReducer(replaceMessage, { message: null, key: 0 });
 
   useEffect(() => {
     if (!message) return;
@@ -36,7 +46,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
   return (
     <ToastContext value={setMessage}>
       {children}
-      {message && <Toast key={message.text} {...message} />}
+      {message && <Toast key={key} {...message} />}
     </ToastContext>
   );
 }

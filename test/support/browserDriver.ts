@@ -18,9 +18,13 @@ type Name = string | RegExp;
 
 /** Runs in each frame before its scripts. */
 function prepareWindow({ key, json, timeMs, maxTimerDelayMs }) {
-  if (window !== top) return;
+  if (window !== window.top) return;
   localStorage.setItem(key, json);
   Date.now = () => timeMs;
+  // An animated scroll would still be under way when a screenshot is taken.
+  Element.prototype.scroll = function ({ top, left }: ScrollToOptions) {
+    Object.assign(this, { scrollTop: top, scrollLeft: left });
+  };
   for (const name of ["setTimeout", "setInterval"]) {
     const startTimer = window[name];
     window[name] = (callback, delayMs, ...args) =>

@@ -71,8 +71,9 @@ export function answerTest(results: boolean[], choice: Partial<EarnChoice> = {})
     await actions.startEarnTest({ ...DEFAULT_CHOICE, ...choice });
     const items = findItems(getState().document.activeTest.questionIds);
     for (const [index, isCorrect] of results.entries()) {
-      const { id, expectedOutput, answer } = items[index];
-      await actions.submitEarnAnswer(id, { given: expectedOutput ?? answer, isFailed: !isCorrect });
+      const { id, type, expectedOutput, answer } = items[index];
+      const given = type === "code" ? expectedOutput : answer;
+      await actions.submitEarnAnswer(id, { given, isFailed: !isCorrect });
     }
   };
 }

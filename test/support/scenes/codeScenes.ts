@@ -28,6 +28,11 @@ export const CODE_SCENES: Scene[] = [
     navigate: (app) => runSource(app, "total = 3\nprint(totl)"),
     expectedText: "NameError",
   }),
+  createItemScene("learn", PYTHON_ITEM, {
+    name: "code-crash",
+    navigate: (app) => runSource(app, "import os\nos.abort()"),
+    expectedText: "used too much memory",
+  }),
   createItemScene("learn", HARNESS_ITEM, {
     name: "code-harness",
     navigate: (app) => submitAnswer(app, HARNESS_ITEM, true),

@@ -41,9 +41,15 @@ export function serveInterpreter<Assets>(
       limitWasmMemory();
       restrictGlobals();
       port.onmessage = async ({ data: request }: MessageEvent<RunRequest>) => {
+        // An error is the last message of a run. A later one would be read as the next run's.
+        let hasReportedError = false;
+        const sendUntilError: SendMessage = (message) => {
+          if (!hasReportedError) send(message);
+          hasReportedError ||= message.type === "programError";
+        };
         try {
-          await interpreter(request, createReporter(send));
-          send({ type: "finished" });
+          await interpreter(request, createReporter(sendUntilError));
+          sendUntilError({ type: "finished" });
         } catch (error) {
           reportFailure(error);
         }

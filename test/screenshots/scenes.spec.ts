@@ -25,7 +25,7 @@ const VARIANTS = [
 for (const scene of SCENES) {
   test(scene.name, async ({ app, page }) => {
     await openScene(app, scene);
-    await page.mouse.move(0, 0);
+    await page.addStyleTag({ content: ".status-bar button { visibility: hidden; }" });
     for (const { name, colorScheme, phone, textScale } of VARIANTS) {
       await setColorScheme(app, colorScheme);
       if (textScale) await scaleText(app, textScale);
@@ -33,7 +33,6 @@ for (const scene of SCENES) {
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, name, `${scene.name}.png`),
         animations: "disabled",
-        style: ".status-bar button { visibility: hidden; }",
       });
     }
   });

@@ -32,6 +32,12 @@ export const CODE_SCENES: Scene[] = [
     name: "code-crash",
     navigate: (app) => runSource(app, "import os\nos.abort()"),
     expectedText: "used too much memory",
+    expectedErrors: [
+      /^Aborted/,
+      /suffered a fatal error/,
+      /cause of the fatal error/,
+      /unreachable/,
+    ],
   }),
   createItemScene("learn", HARNESS_ITEM, {
     name: "code-harness",

@@ -76,7 +76,7 @@ export const LAUNCH_SCENES: Scene[] = [
       await app.pressButtons(/Free plan/);
     },
     expectedText: "Something went wrong",
-    expectedError: /React error #31/,
+    expectedErrors: [/React error #31/],
   },
   {
     name: "shield",

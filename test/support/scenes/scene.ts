@@ -15,8 +15,8 @@ export interface Scene {
   navigate?(app: AppDriver): Promise<unknown>;
   /** Visible only once the state is reached. */
   expectedText: string | RegExp;
-  /** The console error that the scene provokes. */
-  expectedError?: RegExp;
+  /** The console errors that the scene provokes, in order. */
+  expectedErrors?: RegExp[];
   hasKeyboard?: boolean;
   isScrolledToEnd?: boolean;
   /** The element to scroll to the top of its scroll view. */
@@ -30,8 +30,10 @@ export async function openScene(app: AppDriver, scene: Scene) {
   await app.launch(state, scene.hasLongTimers ? undefined : MAX_SHORT_DELAY_MS);
   await scene.navigate?.(app);
   await app.expectText(scene.expectedText);
-  if (scene.expectedError) {
-    expect(app.consoleProblems.splice(0)).toEqual([expect.stringMatching(scene.expectedError)]);
+  if (scene.expectedErrors) {
+    const matchers = scene.expectedErrors.map((pattern) => expect.stringMatching(pattern));
+    await expect.poll(() => app.consoleProblems).toEqual(matchers);
+    app.consoleProblems = [];
   }
   await app.waitForLayout();
 }

@@ -1,8 +1,10 @@
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { App } from "@/app/App";
+import { FontScaleContext } from "@/context/FontScaleContext";
 import {
   billingModule,
   deviceModule,
@@ -46,10 +48,13 @@ const services: Services = {
   views: { SandboxHost, StackContainer, TokenLabel, hasNativeAnimationDriver: true },
 };
 
-registerRootComponent(() =>
-  createElement(
+function Root() {
+  const { fontScale } = useWindowDimensions();
+  return createElement(
     SafeAreaProvider,
     { initialMetrics: initialWindowMetrics },
-    createElement(App, { services }),
-  ),
-);
+    createElement(FontScaleContext, { value: fontScale }, createElement(App, { services })),
+  );
+}
+
+registerRootComponent(Root);

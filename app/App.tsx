@@ -13,7 +13,7 @@ import type { Services } from "@/services/services";
 import { RecoverableNavigator } from "./launch/RecoverableNavigator";
 import { StoreGate } from "./launch/StoreGate";
 
-/** The entry point provides the safe-area insets above this component. */
+/** The entry point provides the safe-area insets and the font scale above this component. */
 export function App({ services }: { services: Services }) {
   const styles = useStyles();
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);

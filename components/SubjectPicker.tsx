@@ -1,10 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import { SUBJECTS } from "@/content/subjects";
 import { SUBJECT_IDS, type SubjectId } from "@/types/subject";
 
 import { SubjectTile } from "./SubjectTile";
+import { Grid } from "./ui/Grid";
 import { SelectableCard } from "./ui/SelectableCard";
 import { Text } from "./ui/Text";
 
@@ -17,7 +18,7 @@ interface SubjectPickerProps {
 
 export function SubjectPicker({ selectedId, onSelect, isLarge }: SubjectPickerProps) {
   return (
-    <View role="radiogroup" aria-label="Subject" style={styles.grid}>
+    <Grid columnCount={isLarge ? 2 : 3} role="radiogroup" aria-label="Subject">
       {SUBJECT_IDS.map((subjectId) => (
         <SelectableCard
           key={subjectId}
@@ -30,19 +31,16 @@ export function SubjectPicker({ selectedId, onSelect, isLarge }: SubjectPickerPr
           <Text variant={isLarge ? "heading" : "captionStrong"}>{SUBJECTS[subjectId].name}</Text>
         </SelectableCard>
       ))}
-    </View>
+    </Grid>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   card: {
-    flexGrow: 1,
-    minWidth: "30%",
     alignItems: "center",
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm + 1,
   },
-  largeCard: { minWidth: "45%", gap: SPACING.sm, paddingVertical: SPACING.xl },
+  largeCard: { gap: SPACING.sm, paddingVertical: SPACING.xl },
 });

@@ -37,6 +37,7 @@ export const ICON_CODE_POINTS = {
   notifications: 0xf475,
   "notifications-off": 0xf479,
   play: 0xf4c6,
+  "radio-button-on": 0xf503,
   recording: 0xf511,
   refresh: 0xf514,
   "remove-circle-outline": 0xf522,

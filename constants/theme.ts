@@ -19,6 +19,7 @@ const SHARED_COLORS = {
   wrongMark: "#EF4444",
   codeHighlight: "rgba(255, 255, 255, 0.16)",
   codeErrorLine: "rgba(239, 68, 68, 0.2)",
+  shadow: "rgba(0, 0, 0, 0.18)",
   transparent: "transparent",
   syntax: {
     text: "#E5E7EB",
@@ -46,6 +47,7 @@ export const LIGHT_COLORS = {
   mutedMark: "#8B93A1",
   hero: "#065F46",
   codeSurface: "#111827",
+  codeBorder: "#111827",
   inlineCodeSurface: "rgba(17, 24, 39, 0.07)",
   backdrop: "rgba(17, 24, 39, 0.5)",
   tones: {
@@ -81,6 +83,7 @@ export const DARK_COLORS: Colors = {
   mutedMark: "#6B7280",
   hero: "#064E3B",
   codeSurface: "#05080C",
+  codeBorder: "#262F3B",
   inlineCodeSurface: "rgba(243, 244, 246, 0.1)",
   backdrop: "rgba(0, 0, 0, 0.65)",
   tones: {
@@ -130,9 +133,16 @@ export const TYPOGRAPHY = {
   display: { fontFamily: FONTS.bold, fontSize: 60, lineHeight: 68, letterSpacing: -2, ...TABULAR },
   countdown: {
     fontFamily: FONTS.bold,
-    fontSize: 40,
-    lineHeight: 48,
+    fontSize: 46,
+    lineHeight: 54,
     letterSpacing: -1.5,
+    ...TABULAR,
+  },
+  longCountdown: {
+    fontFamily: FONTS.bold,
+    fontSize: 34,
+    lineHeight: 42,
+    letterSpacing: -1,
     ...TABULAR,
   },
   title: { fontFamily: FONTS.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },
@@ -165,5 +175,6 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1,
   countdown: 1,
+  longCountdown: 1,
   title: 1.5,
 };

@@ -2,6 +2,7 @@ import { useState, type PropsWithChildren } from "react";
 import { useWindowDimensions } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
+import { FontScaleContext } from "@/context/FontScaleContext";
 import { readLocalTime } from "@/store/storeContext";
 import { formatLocalTime } from "@/utils/formatting";
 
@@ -27,6 +28,7 @@ export function Preview({ children }: PropsWithChildren) {
   const { width, height } = useWindowDimensions();
   const isSmallPhone = width <= SMALL_PHONE_MAX_WIDTH && height <= SMALL_PHONE_MAX_HEIGHT;
   const insets = isSmallPhone ? SMALL_PHONE_INSETS : LARGE_PHONE_INSETS;
+  const [fontScale] = useDeviceValue(() => device.state.fontScale);
   const [isOnHomeScreen, setIsOnHomeScreen] = useState(false);
   const [areControlsOpen, setAreControlsOpen] = useState(false);
 
@@ -44,8 +46,10 @@ export function Preview({ children }: PropsWithChildren) {
   return (
     <>
       <div className="phone">
-        <div className="app" hidden={isOnHomeScreen}>
-          <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
+        <div className="app" data-font-scale={fontScale} hidden={isOnHomeScreen}>
+          <SafeAreaInsetsContext value={insets}>
+            <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+          </SafeAreaInsetsContext>
         </div>
         {isOnHomeScreen && <StandInHomeScreen onOpenUnlatch={openUnlatch} />}
         <StandInPicker />

@@ -1,5 +1,5 @@
-import { Image } from "react-native";
 import { useState } from "react";
+import { Image } from "react-native";
 
 import { INSTALLED_ITEMS, type InstalledItem } from "@/test/fakes/installedApps";
 import { formatCount } from "@/utils/formatting";

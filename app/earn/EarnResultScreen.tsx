@@ -1,10 +1,12 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button, ButtonRow } from "@/components/ui/Button";
 import { Footer, Screen } from "@/components/ui/Screen";
 import { StatTiles } from "@/components/ui/StatTiles";
 import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/theme";
 import { countCorrectAnswers, getEarnedMinutes } from "@/domain/earnTest";
 import { limitChoice } from "@/domain/entitlement";
 import { MAX_BALANCE } from "@/domain/ledger";
@@ -12,13 +14,13 @@ import { useStoreState } from "@/hooks/useStore";
 import { useUnlockBlocker } from "@/hooks/useUnlockBlocker";
 import type { EarnTest } from "@/types/earnTest";
 
-import { useAppNavigation, type RouteProps } from "../navigation/routes";
-import { CountdownCard } from "../unlock/CountdownCard";
-import { UnlockSheet } from "../unlock/UnlockSheet";
 import { MissedQuestions } from "./MissedQuestions";
 import { ResultDial } from "./ResultDial";
 import { useEarnTest } from "./useEarnTest";
 import { useStartTest } from "./useStartTest";
+import { useAppNavigation, type RouteProps } from "../navigation/routes";
+import { CountdownCard } from "../unlock/CountdownCard";
+import { UnlockSheet } from "../unlock/UnlockSheet";
 
 function getHeadline(test: EarnTest): string {
   const score = countCorrectAnswers(test) / test.length;
@@ -68,10 +70,12 @@ export function EarnResultScreen({ route }: RouteProps<"EarnResult">) {
       }
     >
       {session && <CountdownCard key={session.id} session={session} />}
-      <ResultDial minutes={test.minutesAwarded} fraction={correctCount / test.length} />
-      <Text variant="title" isCentered role="heading">
-        {getHeadline(test)}
-      </Text>
+      <View style={styles.headline}>
+        <ResultDial minutes={test.minutesAwarded} fraction={correctCount / test.length} />
+        <Text variant="title" isCentered role="heading">
+          {getHeadline(test)}
+        </Text>
+      </View>
       {test.minutesAwarded < earnedMinutes && (
         <Banner
           tone="primary"
@@ -94,3 +98,7 @@ export function EarnResultScreen({ route }: RouteProps<"EarnResult">) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: { flexGrow: 1, justifyContent: "center", gap: SPACING.lg, paddingVertical: SPACING.xs },
+});

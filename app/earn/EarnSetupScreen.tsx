@@ -14,12 +14,12 @@ import { useStoreState } from "@/hooks/useStore";
 import { useUnlockBlocker } from "@/hooks/useUnlockBlocker";
 import type { EarnChoice } from "@/types/earnTest";
 
-import { useAppNavigation } from "../navigation/routes";
-import { CountdownCard } from "../unlock/CountdownCard";
-import { UnlockSheet } from "../unlock/UnlockSheet";
 import { LengthPicker } from "./LengthPicker";
 import { LevelPicker } from "./LevelPicker";
 import { useStartTest } from "./useStartTest";
+import { useAppNavigation } from "../navigation/routes";
+import { CountdownCard } from "../unlock/CountdownCard";
+import { UnlockSheet } from "../unlock/UnlockSheet";
 
 export function EarnSetupScreen() {
   const navigation = useAppNavigation();

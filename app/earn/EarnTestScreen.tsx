@@ -17,8 +17,8 @@ import { useSandbox } from "@/hooks/useSandbox";
 import { useStoreActions, useStoreState } from "@/hooks/useStore";
 import { formatCount } from "@/utils/formatting";
 
-import { useAppNavigation, type RouteProps } from "../navigation/routes";
 import { useEarnTest } from "./useEarnTest";
+import { useAppNavigation, type RouteProps } from "../navigation/routes";
 
 function describeLeaving(earnedMinutes: number, balance: number): string {
   if (earnedMinutes === 0) return "You haven’t earned any minutes in it yet.";
@@ -58,6 +58,10 @@ export function EarnTestScreen({ route }: RouteProps<"EarnTest">) {
     ? { given: answer.given, isCorrect: answer.correct, isAnswerRevealed: true }
     : null;
   const earnedMinutes = getEarnedMinutes(test);
+  const creditedMinutes =
+    status === "inProgress" ? getCreditableMinutes(balance, earnedMinutes) : test.minutesAwarded;
+  const reward =
+    creditedMinutes < earnedMinutes ? "Balance full" : `+${MINUTES_PER_ANSWER[test.level]} min`;
   const showResult = () => navigation.replace("EarnResult", { testId });
 
   return (
@@ -75,7 +79,7 @@ export function EarnTestScreen({ route }: RouteProps<"EarnTest">) {
             closeLabel="Close test"
             onClose={status === "finished" ? showResult : () => setIsConfirmingExit(true)}
           >
-            <Badge icon="time" label={`+${earnedMinutes} min`} />
+            <Badge icon="time" label={`+${creditedMinutes} min`} />
           </ProgressHeader>
         }
         outcome={outcome}
@@ -84,7 +88,7 @@ export function EarnTestScreen({ route }: RouteProps<"EarnTest">) {
             <FeedbackPanel
               item={item}
               outcome={outcome}
-              reward={outcome.isCorrect ? `+${MINUTES_PER_ANSWER[test.level]} min` : undefined}
+              reward={outcome.isCorrect ? reward : undefined}
             >
               <Button
                 label="Continue"

@@ -1,8 +1,8 @@
-import { Question } from "@/components/items/Question";
-import { RightAnswer } from "@/components/items/RightAnswer";
+import { OutputCard } from "@/components/code/OutputCard";
 import { AnswerText } from "@/components/items/AnswerText";
 import { PhraseList } from "@/components/items/PhraseList";
-import { OutputCard } from "@/components/code/OutputCard";
+import { Question } from "@/components/items/Question";
+import { RightAnswer } from "@/components/items/RightAnswer";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { RichText } from "@/components/ui/RichText";

@@ -45,6 +45,11 @@ export function MissedQuestions({ answers }: { answers: EarnAnswer[] }) {
             <Icon name="close-circle" color={tones.danger.text} size={22} />
             <View style={styles.text}>
               <RichText variant="bodyStrong" numberOfLines={2} markup={miss.item.prompt} />
+              {miss.item.codeSnippet && (
+                <Text variant="smallCode" numberOfLines={1}>
+                  {miss.item.codeSnippet.replace(/\s*\n\s*/g, "  ")}
+                </Text>
+              )}
               <Text variant="caption" isMuted numberOfLines={2}>
                 {summarizeAnswer(miss.item)}
               </Text>

@@ -14,7 +14,7 @@ import { formatCount, formatCountdown } from "@/utils/formatting";
 import { describeTarget } from "../unlock/describeTarget";
 import { useEndEarly } from "../unlock/useEndEarly";
 
-const DIAL_SIZE = 212;
+const DIAL_SIZE = 204;
 
 function CountdownDial({ session }: { session: UnlockSession }) {
   const { onHero, onHeroCaption } = useColors();
@@ -27,7 +27,7 @@ function CountdownDial({ session }: { session: UnlockSession }) {
       label={`${spokenTime} left. Locks at ${endTimeText}`}
       isOnHero
     >
-      <Text variant="countdown" color={onHero}>
+      <Text variant={remainingSeconds < 3600 ? "countdown" : "longCountdown"} color={onHero}>
         {formatCountdown(remainingSeconds)}
       </Text>
       <Text

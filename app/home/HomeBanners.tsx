@@ -4,18 +4,17 @@ import { useOpenSettings } from "@/hooks/useOpenSettings";
 import { useStoreActions, useStoreState } from "@/hooks/useStore";
 
 import { useAppNavigation } from "../navigation/routes";
+import { SyncFailureBanner } from "../restrictions/SyncFailureBanner";
 
 /** Says so whenever the locks or the stored data are not what the user expects. */
 export function HomeBanners() {
   const navigation = useAppNavigation();
-  const { requestAuthorization, syncShield, dismissDamagedProgressNotice } = useStoreActions();
+  const { requestAuthorization, dismissDamagedProgressNotice } = useStoreActions();
   const isRevoked = useStoreState((state) => state.authorization === "denied");
   const areTokensValid = useStoreState((state) => state.document.restrictions.isActive);
-  const syncFailure = useStoreState((state) => state.syncFailure);
   const hasDamagedProgress = useStoreState((state) => state.hasDamagedProgress);
   const openSettings = useOpenSettings();
   const openPicker = () => navigation.navigate("Restrictions", { opensPicker: true });
-  const retryAction = { label: "Retry", onPress: () => void syncShield() };
 
   const [allowAccess] = useAsyncAction(async () => {
     if (await requestAuthorization()) openPicker();
@@ -40,22 +39,7 @@ export function HomeBanners() {
           actions={[{ label: "Choose apps", onPress: openPicker }]}
         />
       )}
-      {syncFailure === "storageFailed" && (
-        <Banner
-          tone="danger"
-          title="Your minutes couldn’t be updated"
-          message="Free up some space on your iPhone. Nothing is lost."
-          actions={[retryAction]}
-        />
-      )}
-      {syncFailure && syncFailure !== "storageFailed" && !isRevoked && (
-        <Banner
-          tone="danger"
-          title="Your locks couldn’t be checked"
-          message="Screen Time didn’t respond, so your apps may be open."
-          actions={[retryAction]}
-        />
-      )}
+      <SyncFailureBanner />
       {hasDamagedProgress && (
         <Banner
           title="Some progress couldn’t be read"

@@ -7,14 +7,14 @@ import { countItems } from "@/domain/restrictions";
 import { useStoreState } from "@/hooks/useStore";
 import { useStreakLength } from "@/hooks/useStreakLength";
 
-import { useAppNavigation } from "../navigation/routes";
-import { UnlockSheet } from "../unlock/UnlockSheet";
 import { BalanceHero } from "./BalanceHero";
 import { ChooseAppsCard } from "./ChooseAppsCard";
 import { CountdownHero } from "./CountdownHero";
 import { HomeBanners } from "./HomeBanners";
 import { NextLessonSection } from "./NextLessonSection";
 import { RestrictedAppsSection } from "./RestrictedAppsSection";
+import { useAppNavigation } from "../navigation/routes";
+import { UnlockSheet } from "../unlock/UnlockSheet";
 
 export function HomeScreen() {
   const navigation = useAppNavigation();

@@ -3,8 +3,8 @@ import { useState } from "react";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useStoreActions } from "@/hooks/useStore";
 
-import { RootNavigator } from "../navigation/RootNavigator";
 import { ErrorBoundary } from "./ErrorBoundary";
+import { RootNavigator } from "../navigation/RootNavigator";
 
 /** After a render error, navigation restarts at Home and a running test is ended and credited. */
 export function RecoverableNavigator() {

@@ -13,9 +13,9 @@ import { getRemainingItemIds } from "@/domain/lessonProgress";
 import { useSandbox } from "@/hooks/useSandbox";
 import { useStoreActions, useStoreState } from "@/hooks/useStore";
 
-import { useAppNavigation, type RouteProps } from "../navigation/routes";
 import { Introduction } from "./Introduction";
 import { LessonComplete } from "./LessonComplete";
+import { useAppNavigation, type RouteProps } from "../navigation/routes";
 
 export function LessonScreen({ route }: RouteProps<"Lesson">) {
   const lesson = getLesson(route.params.lessonId);

@@ -10,6 +10,10 @@ import { DARK_COLORS, type Colors } from "@/constants/theme";
 import { useStoreState } from "@/hooks/useStore";
 import { useColors } from "@/hooks/useTheme";
 
+import { createStackNavigator } from "./createStackNavigator";
+import type { RootRoutes } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+import { useEarnRequests } from "./useEarnRequests";
 import { EarnResultScreen } from "../earn/EarnResultScreen";
 import { EarnTestScreen } from "../earn/EarnTestScreen";
 import { LessonScreen } from "../learn/LessonScreen";
@@ -19,10 +23,6 @@ import { ReviewScreen } from "../progress/ReviewScreen";
 import { RestrictionsScreen } from "../restrictions/RestrictionsScreen";
 import { LicensesScreen } from "../settings/LicensesScreen";
 import { PrivacyScreen } from "../settings/PrivacyScreen";
-import { createStackNavigator } from "./createStackNavigator";
-import type { RootRoutes } from "./routes";
-import { TabNavigator } from "./TabNavigator";
-import { useEarnRequests } from "./useEarnRequests";
 
 const Stack = createStackNavigator<RootRoutes>();
 

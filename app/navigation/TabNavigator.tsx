@@ -6,6 +6,8 @@ import type { IconName } from "@/constants/icons";
 import { TYPOGRAPHY } from "@/constants/theme";
 import { useColors } from "@/hooks/useTheme";
 
+import { createStackNavigator } from "./createStackNavigator";
+import type { LearnRoutes, TabRoutes } from "./routes";
 import { EarnSetupScreen } from "../earn/EarnSetupScreen";
 import { HomeScreen } from "../home/HomeScreen";
 import { LessonListScreen } from "../learn/LessonListScreen";
@@ -13,8 +15,6 @@ import { LevelListScreen } from "../learn/LevelListScreen";
 import { SubjectListScreen } from "../learn/SubjectListScreen";
 import { ProgressScreen } from "../progress/ProgressScreen";
 import { SettingsScreen } from "../settings/SettingsScreen";
-import { createStackNavigator } from "./createStackNavigator";
-import type { LearnRoutes, TabRoutes } from "./routes";
 
 const TAB_BAR_HEIGHT = 54;
 

@@ -3,9 +3,9 @@ import { useState } from "react";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useStoreActions, useStoreState } from "@/hooks/useStore";
 
-import { AccessDeniedScreen } from "../restrictions/AccessDeniedScreen";
 import { FirstSubjectStep } from "./FirstSubjectStep";
 import { WelcomeStep } from "./WelcomeStep";
+import { AccessDeniedScreen } from "../restrictions/AccessDeniedScreen";
 
 export function OnboardingScreen() {
   const { requestAuthorization } = useStoreActions();

@@ -8,11 +8,11 @@ import { useServices } from "@/hooks/useServices";
 import { useStoreActions } from "@/hooks/useStore";
 import type { Entitlement } from "@/types/entitlement";
 
-import { useAppNavigation } from "../navigation/routes";
 import { describeSubscription } from "./describeSubscription";
 import { LegalLinks } from "./LegalLinks";
 import { PERIOD_LABELS } from "./periodLabels";
 import { PlanHero } from "./PlanHero";
+import { useAppNavigation } from "../navigation/routes";
 
 export function CurrentPlan({ entitlement }: { entitlement: Entitlement }) {
   const navigation = useAppNavigation();

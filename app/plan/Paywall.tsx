@@ -14,7 +14,6 @@ import { useColors } from "@/hooks/useTheme";
 import type { BillingPeriod, Offer } from "@/types/entitlement";
 import { formatCount } from "@/utils/formatting";
 
-import { useAppNavigation } from "../navigation/routes";
 import { LegalLinks } from "./LegalLinks";
 import { OfferCard } from "./OfferCard";
 import { PERIOD_LABELS } from "./periodLabels";
@@ -22,6 +21,7 @@ import { PlanHero } from "./PlanHero";
 import { TrialTimeline } from "./TrialTimeline";
 import { useOffers } from "./useOffers";
 import { usePurchase } from "./usePurchase";
+import { useAppNavigation } from "../navigation/routes";
 
 const PERIOD_ORDER: BillingPeriod[] = ["yearly", "monthly"];
 const UNAVAILABLE_TITLE = "Store unavailable";

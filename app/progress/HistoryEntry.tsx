@@ -14,8 +14,8 @@ import { readLocalTime } from "@/store/storeContext";
 import type { LedgerEntry } from "@/types/ledgerEntry";
 import { formatDay, formatLocalTime } from "@/utils/formatting";
 
-import { describeTarget } from "../unlock/describeTarget";
 import type { HistoryRow } from "./historyRows";
+import { describeTarget } from "../unlock/describeTarget";
 
 function describeDay(day: number, today: number): string {
   if (day === today) return "Today";

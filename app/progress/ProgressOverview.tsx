@@ -17,9 +17,9 @@ import { useStreakLength } from "@/hooks/useStreakLength";
 import type { AnswerCount } from "@/types/statistics";
 import { SUBJECT_IDS } from "@/types/subject";
 
-import { useAppNavigation } from "../navigation/routes";
 import { describeReviews, useReviewSummary } from "./reviewSummary";
 import { WeekChart } from "./WeekChart";
+import { useAppNavigation } from "../navigation/routes";
 
 function AccuracyRow({ count }: { count: AnswerCount }) {
   return (

@@ -11,11 +11,11 @@ import { SPACING } from "@/constants/theme";
 import { useServices } from "@/hooks/useServices";
 import { useStoreState } from "@/hooks/useStore";
 
-import { useAppNavigation } from "../navigation/routes";
 import { HistoryEntry } from "./HistoryEntry";
 import { buildHistoryRows, type HistoryRow } from "./historyRows";
 import { ProgressOverview } from "./ProgressOverview";
 import { useLedgerHistory } from "./useLedgerHistory";
+import { useAppNavigation } from "../navigation/routes";
 
 function EmptyHistory() {
   const navigation = useAppNavigation();

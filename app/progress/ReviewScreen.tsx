@@ -10,8 +10,8 @@ import { findItems } from "@/content/loadLevel";
 import { useStoreActions } from "@/hooks/useStore";
 import type { Item } from "@/types/item";
 
-import { useAppNavigation } from "../navigation/routes";
 import { describeReviews, useReviewSummary } from "./reviewSummary";
+import { useAppNavigation } from "../navigation/routes";
 
 export function ReviewScreen() {
   const navigation = useAppNavigation();

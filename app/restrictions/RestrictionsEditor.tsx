@@ -21,11 +21,12 @@ import { useServices } from "@/hooks/useServices";
 import { useStoreActions, useStoreState } from "@/hooks/useStore";
 import { useToast } from "@/hooks/useToast";
 
-import { useAppNavigation } from "../navigation/routes";
 import { DraftList } from "./DraftList";
 import { LimitBanner } from "./LimitBanner";
 import { NotificationPrompt } from "./NotificationPrompt";
 import { RemovalConfirmation } from "./RemovalConfirmation";
+import { SyncFailureBanner } from "./SyncFailureBanner";
+import { useAppNavigation } from "../navigation/routes";
 
 type Step =
   | { name: "editing" | "confirmingRemoval" | "askingForNotifications" | "saved" }
@@ -48,7 +49,9 @@ export function RestrictionsEditor({
   const canAskForNotifications = useStoreState(
     (state) => state.notificationPermission === "undetermined",
   );
-  const saved = getActiveSelection(useStoreState((state) => state.document.restrictions));
+  const isSynced = useStoreState((state) => state.syncFailure === null);
+  const restrictions = useStoreState((state) => state.document.restrictions);
+  const saved = getActiveSelection(restrictions);
   const [draft, setDraft] = useState(saved);
   const [step, setStep] = useState<Step>(EDITING);
 
@@ -70,7 +73,7 @@ export function RestrictionsEditor({
   };
 
   const saveDraft = async () => {
-    const isFirstSave = countItems(saved) === 0;
+    const isFirstSave = countItems(saved) === 0 && countItems(draft) > 0;
     if ((await saveRestrictions(draft)) !== "saved") reportRefusal();
     else
       setStep({ name: isFirstSave && canAskForNotifications ? "askingForNotifications" : "saved" });
@@ -94,18 +97,23 @@ export function RestrictionsEditor({
   );
   // After `usePreventRemove`, whose listener must see the saved draft before `goBack` runs.
   useEffect(() => {
-    if (step.name === "saved") navigation.goBack();
-  }, [step, navigation]);
+    if (step.name === "saved" && isSynced) navigation.goBack();
+  }, [step, isSynced, navigation]);
 
   return (
     <Screen
       header={header}
       footer={
         <Footer>
-          <Button label="Save" isDisabled={!hasChanges} onPress={requestSave} />
+          <Button
+            label="Save"
+            isDisabled={!hasChanges && restrictions.isActive}
+            onPress={requestSave}
+          />
         </Footer>
       }
     >
+      <SyncFailureBanner />
       {(refusal || mustTrim) && <LimitBanner draft={draft} reason={refusal ?? "downgrade"} />}
       {countItems(draft) === 0 && (
         <Card>
@@ -119,14 +127,14 @@ export function RestrictionsEditor({
       )}
       <DraftList draft={draft} plan={plan} onRemove={(item) => setDraft(removeItem(draft, item))} />
       <Button
-        variant="secondary"
+        variant={countItems(draft) === 0 ? "primary" : "secondary"}
         icon="add"
         label={plan === "plus" ? "Choose apps, categories and websites" : "Choose apps"}
         isDisabled={mustTrim}
         onPress={openPicker}
       />
       <Text variant="caption" isMuted isCentered>
-        Unlatch can’t see which apps these are or what you do in them.
+        Unlatch can’t see your apps or what you do in them.
       </Text>
       {step.name === "confirmingRemoval" && (
         <RemovalConfirmation
@@ -136,7 +144,7 @@ export function RestrictionsEditor({
           onRemove={saveDraft}
         />
       )}
-      {step.name === "askingForNotifications" && (
+      {step.name === "askingForNotifications" && isSynced && (
         <NotificationPrompt onDone={() => setStep({ name: "saved" })} />
       )}
       {step.name === "confirmingDiscard" && (

@@ -1,9 +1,9 @@
 import { BackHeader } from "@/components/ui/Header";
 import { useStoreState } from "@/hooks/useStore";
 
-import { useAppNavigation, type RouteProps } from "../navigation/routes";
 import { AccessDeniedScreen } from "./AccessDeniedScreen";
 import { RestrictionsEditor } from "./RestrictionsEditor";
+import { useAppNavigation, type RouteProps } from "../navigation/routes";
 
 export function RestrictionsScreen({ route }: RouteProps<"Restrictions">) {
   const navigation = useAppNavigation();

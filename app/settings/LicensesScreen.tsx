@@ -6,8 +6,8 @@ import { Screen } from "@/components/ui/Screen";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 
-import { useAppNavigation } from "../navigation/routes";
 import notices from "./licenseNotices.json";
+import { useAppNavigation } from "../navigation/routes";
 
 export function LicensesScreen() {
   const navigation = useAppNavigation();

@@ -14,10 +14,10 @@ import { useServices } from "@/hooks/useServices";
 import { useStoreState } from "@/hooks/useStore";
 import { useColors } from "@/hooks/useTheme";
 
-import { useAppNavigation } from "../navigation/routes";
-import { describeSubscription } from "../plan/describeSubscription";
 import { NotificationsRow } from "./NotificationsRow";
 import { ResetConfirmation } from "./ResetConfirmation";
+import { useAppNavigation } from "../navigation/routes";
+import { describeSubscription } from "../plan/describeSubscription";
 
 export function SettingsScreen() {
   const navigation = useAppNavigation();

@@ -1,10 +1,10 @@
+import { Button } from "@/components/ui/Button";
+import { IconTile } from "@/components/ui/IconTile";
+import { Row, RowGroup } from "@/components/ui/Row";
 import { useCountdown } from "@/hooks/useCountdown";
 import type { UnlockSession } from "@/types/unlockSession";
 import { formatCountdown } from "@/utils/formatting";
 
-import { Button } from "@/components/ui/Button";
-import { IconTile } from "@/components/ui/IconTile";
-import { Row, RowGroup } from "@/components/ui/Row";
 import { useEndEarly } from "./useEndEarly";
 
 /** The running unlock in one row, for screens other than Home. */

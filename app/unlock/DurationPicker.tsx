@@ -1,11 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { Grid } from "@/components/ui/Grid";
+import { SelectableCard } from "@/components/ui/SelectableCard";
+import { Text } from "@/components/ui/Text";
 import { DISABLED_OPACITY, SPACING } from "@/constants/theme";
 import { UNLOCK_DURATIONS } from "@/domain/unlockSession";
 import { formatCount } from "@/utils/formatting";
-
-import { SelectableCard } from "@/components/ui/SelectableCard";
-import { Text } from "@/components/ui/Text";
 
 export type Duration = number | "wholeBalance";
 
@@ -33,7 +33,7 @@ export function DurationPicker({ balance, duration, onSelect }: DurationPickerPr
     },
   ];
   return (
-    <View role="radiogroup" aria-label="For how long" style={styles.row}>
+    <Grid columnCount={options.length} role="radiogroup" aria-label="For how long">
       {options.map(({ value, title, caption, label, isDisabled }) => (
         <SelectableCard
           key={value}
@@ -44,22 +44,21 @@ export function DurationPicker({ balance, duration, onSelect }: DurationPickerPr
           style={[styles.option, isDisabled && styles.disabled]}
         >
           <Text variant="heading">{title}</Text>
-          <Text variant="caption" isMuted>
+          <Text variant="caption" isMuted isCentered>
             {caption}
           </Text>
         </SelectableCard>
       ))}
-    </View>
+    </Grid>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm - 2 },
   option: {
     flexGrow: 1,
-    minWidth: "16%",
+
     alignItems: "center",
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 0,
     paddingVertical: SPACING.sm + 2,
   },
   disabled: { opacity: DISABLED_OPACITY },

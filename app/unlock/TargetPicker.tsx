@@ -1,15 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
-import { TOKEN_KIND_NOUNS } from "@/constants/labels";
-import { listItemsOfKind } from "@/domain/restrictions";
-import { TOKEN_KINDS, type TokenSelection } from "@/types/restrictionSet";
-import type { UnlockTarget } from "@/types/unlockSession";
-
 import { TokenRow } from "@/components/TokenRow";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row, RowGroup } from "@/components/ui/Row";
 import { SelectionMark } from "@/components/ui/SelectableCard";
 import { Touchable } from "@/components/ui/Touchable";
+import { TOKEN_KIND_NOUNS } from "@/constants/labels";
+import { listItemsOfKind } from "@/domain/restrictions";
+import { TOKEN_KINDS, type TokenSelection } from "@/types/restrictionSet";
+import type { UnlockTarget } from "@/types/unlockSession";
 
 interface TargetPickerProps {
   selection: TokenSelection;

@@ -1,5 +1,10 @@
 import { useState } from "react";
 
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Section, SplitLine } from "@/components/ui/Section";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
 import { UNLOCK_BLOCKER_REASONS } from "@/constants/labels";
 import { UNLOCK_DURATIONS } from "@/domain/unlockSession";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
@@ -9,11 +14,6 @@ import { useToast } from "@/hooks/useToast";
 import type { UnlockTarget } from "@/types/unlockSession";
 import { formatCount } from "@/utils/formatting";
 
-import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
-import { Section, SplitLine } from "@/components/ui/Section";
-import { Sheet } from "@/components/ui/Sheet";
-import { Text } from "@/components/ui/Text";
 import { DurationPicker, type Duration } from "./DurationPicker";
 import { RelockTime } from "./RelockTime";
 import { TargetPicker } from "./TargetPicker";

@@ -39,6 +39,8 @@ const useStyles = createThemedStyles((colors) => ({
   block: {
     flexGrow: 0,
     flexShrink: 0,
+    borderWidth: 1,
+    borderColor: colors.codeBorder,
     borderRadius: RADIUS.card,
     backgroundColor: colors.codeSurface,
   },

@@ -1,7 +1,8 @@
-import { useImperativeHandle, type Ref } from "react";
-import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { useContext, useImperativeHandle, type Ref } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
 
 import { RADIUS, SPACING, TYPOGRAPHY } from "@/constants/theme";
+import { FontScaleContext } from "@/context/FontScaleContext";
 import { applyTypedCode, insertCode } from "@/domain/codeEditing";
 import { highlightLines } from "@/domain/highlighting";
 import { createEditorState } from "@/domain/textEditing";
@@ -10,10 +11,10 @@ import { createThemedStyles, useColors } from "@/hooks/useTheme";
 import { MAX_SOURCE_LENGTH } from "@/types/runResult";
 import type { CodeRuntime } from "@/types/subject";
 
-import { Banner } from "../ui/Banner";
-import { Text } from "../ui/Text";
 import { CodeLine } from "./CodeLine";
 import { RUN_ERROR_MESSAGES } from "./runErrorMessages";
+import { Banner } from "../ui/Banner";
+import { Text } from "../ui/Text";
 
 const MIN_LINE_COUNT = 5;
 /** The advance of one Space Mono character, as a fraction of the font size. */
@@ -44,7 +45,7 @@ export function CodeEditor({
 }: CodeEditorProps) {
   const colors = useColors();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useContext(FontScaleContext);
   const { text, isOverLimit, applyEdit, getText, inputRef, inputProps } = useTextEditor({
     initialText: starter,
     maxLength: MAX_SOURCE_LENGTH,
@@ -66,7 +67,7 @@ export function CodeEditor({
     <>
       {isOverLimit && <Banner tone="danger" message={RUN_ERROR_MESSAGES.sourceTooLong} />}
       <View style={styles.editor}>
-        <View aria-hidden style={styles.lines}>
+        <View aria-hidden style={[styles.lines, isEditable && styles.editableLines]}>
           {lines.map((spans, index) => (
             <View key={index} style={[styles.line, index + 1 === errorLine && styles.errorLine]}>
               <Text
@@ -85,6 +86,8 @@ export function CodeEditor({
           {...inputProps}
           aria-label="Code editor"
           multiline
+          placeholder={isEditable ? "Tap to write your code" : undefined}
+          placeholderTextColor={colors.syntax.comment}
           scrollEnabled={false}
           readOnly={!isEditable}
           keyboardType="ascii-capable"
@@ -100,8 +103,15 @@ export function CodeEditor({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  editor: { borderRadius: RADIUS.card, backgroundColor: colors.codeSurface, overflow: "hidden" },
-  lines: { minHeight: MIN_LINE_COUNT * TYPOGRAPHY.code.lineHeight, marginVertical: SPACING.md },
+  editor: {
+    borderWidth: 1,
+    borderColor: colors.codeBorder,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.codeSurface,
+    overflow: "hidden",
+  },
+  lines: { marginVertical: SPACING.md },
+  editableLines: { minHeight: MIN_LINE_COUNT * TYPOGRAPHY.code.lineHeight },
   line: { flexDirection: "row", paddingRight: SPACING.sm },
   errorLine: { backgroundColor: colors.codeErrorLine },
   lineNumber: { paddingRight: SPACING.md, textAlign: "right" },

@@ -1,9 +1,9 @@
+import { useColors } from "@/hooks/useTheme";
 import type { DatasetTable } from "@/types/dataset";
 
 import { Card } from "../ui/Card";
 import { DataTable } from "../ui/DataTable";
 import { Text } from "../ui/Text";
-import { useColors } from "@/hooks/useTheme";
 
 export function DatasetTables({ tables }: { tables: DatasetTable[] }) {
   const { primary } = useColors();

@@ -2,10 +2,10 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useTheme";
 import type { RunResult } from "@/types/runResult";
 
-import { DataTable } from "../ui/DataTable";
-import { Text } from "../ui/Text";
 import { OutputCard, OutputText } from "./OutputCard";
 import { describeRunError } from "./runErrorMessages";
+import { DataTable } from "../ui/DataTable";
+import { Text } from "../ui/Text";
 
 export function RunOutput({ result }: { result: RunResult }) {
   const { tones } = useColors();

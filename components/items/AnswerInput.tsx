@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState, type Ref } from "react";
+import { useEffect, useImperativeHandle, useState, type Ref } from "react";
 import { TextInput } from "react-native";
 
 import { CODE_FONT, RADIUS, SPACING, TYPOGRAPHY } from "@/constants/theme";
@@ -7,18 +7,27 @@ import { replaceSelection } from "@/domain/textEditing";
 import { useTextEditor, type TextEditorHandle } from "@/hooks/useTextEditor";
 import { createThemedStyles, useColors } from "@/hooks/useTheme";
 
-import { Banner } from "../ui/Banner";
 import type { Outcome } from "./itemViewProps";
+import { Banner } from "../ui/Banner";
 
 interface AnswerInputProps {
   ref: Ref<TextEditorHandle>;
   isCode: boolean;
+  /** Opens the keyboard on arrival and on each retry. */
+  isFocusedAtOnce: boolean;
   outcome: Outcome | null;
   onEdit(text: string): void;
   onSubmit(): void;
 }
 
-export function AnswerInput({ ref, isCode, outcome, onEdit, onSubmit }: AnswerInputProps) {
+export function AnswerInput({
+  ref,
+  isCode,
+  isFocusedAtOnce,
+  outcome,
+  onEdit,
+  onSubmit,
+}: AnswerInputProps) {
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -27,6 +36,11 @@ export function AnswerInput({ ref, isCode, outcome, onEdit, onSubmit }: AnswerIn
     maxLength: MAX_TYPED_ANSWER_LENGTH,
     onEdit,
   });
+
+  const shouldFocus = isFocusedAtOnce && outcome === null;
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus, inputRef]);
 
   useImperativeHandle(ref, () => ({
     getText,
@@ -39,7 +53,7 @@ export function AnswerInput({ ref, isCode, outcome, onEdit, onSubmit }: AnswerIn
         ref={inputRef}
         {...inputProps}
         aria-label="Your answer"
-        placeholder={outcome ? undefined : "Type your answer"}
+        placeholder={outcome ? "No answer" : "Type your answer"}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accent}
         keyboardType={isCode ? "ascii-capable" : "default"}

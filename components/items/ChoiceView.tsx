@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
@@ -6,13 +6,13 @@ import { shuffle } from "@/domain/shuffle";
 import { useServices } from "@/hooks/useServices";
 import { removeMarkup } from "@/utils/markup";
 
-import { Button } from "../ui/Button";
-import { SelectableCard, SelectionMark } from "../ui/SelectableCard";
 import { AnswerText } from "./AnswerText";
 import { ItemLayout } from "./ItemLayout";
 import type { ItemViewProps } from "./itemViewProps";
 import { ListenPanel, SkipListeningButton } from "./ListenPanel";
 import { Question } from "./Question";
+import { Button } from "../ui/Button";
+import { SelectableCard, SelectionMark } from "../ui/SelectableCard";
 
 /** A choice item, or a listen item that is answered by picking. */
 export function ChoiceView(view: ItemViewProps) {
@@ -20,7 +20,11 @@ export function ChoiceView(view: ItemViewProps) {
   const { random, haptics } = useServices();
   const [options] = useState(() => shuffle(item.options ?? [], () => random.nextFloat()));
   const [selectedOption, setSelectedOption] = useState<string | null>(null);
+  const optionsRef = useRef<View>(null);
   const isListening = item.type === "listen";
+
+  // The outcome holds the submitted option, so a retry starts with none selected.
+  if (outcome && selectedOption !== null) setSelectedOption(null);
 
   const selectOption = (option: string) => {
     haptics.play("selection");
@@ -34,6 +38,7 @@ export function ChoiceView(view: ItemViewProps) {
   return (
     <ItemLayout
       view={view}
+      focusRef={optionsRef}
       defaultCaption={isListening ? "Listen" : "Choose the answer"}
       actions={
         <Button label="Check" isDisabled={selectedOption === null} onPress={submitSelection} />
@@ -41,7 +46,7 @@ export function ChoiceView(view: ItemViewProps) {
     >
       <Question item={item} outcome={outcome} />
       {isListening && <ListenPanel view={view} />}
-      <View role="radiogroup" aria-label="Options" style={styles.options}>
+      <View ref={optionsRef} role="radiogroup" aria-label="Options" style={styles.options}>
         {options.map((option) => {
           const isChosen = option === (outcome?.given ?? selectedOption);
           const isRevealed = outcome?.isAnswerRevealed === true && option === item.answer;
@@ -60,7 +65,7 @@ export function ChoiceView(view: ItemViewProps) {
               style={styles.option}
             >
               <AnswerText item={item} text={option} style={styles.optionText} />
-              <SelectionMark {...marks} />
+              <SelectionMark {...marks} isUnchecked={!outcome} />
             </SelectableCard>
           );
         })}

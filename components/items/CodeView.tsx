@@ -9,6 +9,11 @@ import { useServices } from "@/hooks/useServices";
 import type { RunResult } from "@/types/runResult";
 import type { CodeRuntime } from "@/types/subject";
 
+import { CheckDetails } from "./CheckDetails";
+import { GiveUpButton } from "./GiveUpButton";
+import { ItemLayout } from "./ItemLayout";
+import type { ItemViewProps } from "./itemViewProps";
+import { Prompt, Snippet } from "./Question";
 import { CodeEditor, type CodeEditorHandle } from "../code/CodeEditor";
 import { DatasetTables } from "../code/DatasetTables";
 import { RUN_ERROR_MESSAGES } from "../code/runErrorMessages";
@@ -19,17 +24,13 @@ import { Button } from "../ui/Button";
 import { Confirmation } from "../ui/Confirmation";
 import { IconButton } from "../ui/IconButton";
 import { KeyRow } from "../ui/KeyRow";
-import { CheckDetails } from "./CheckDetails";
-import { GiveUpButton } from "./GiveUpButton";
-import { ItemLayout } from "./ItemLayout";
-import type { ItemViewProps } from "./itemViewProps";
-import { Prompt, Snippet } from "./Question";
 
 export function CodeView({ runtime, ...view }: ItemViewProps & { runtime: CodeRuntime }) {
   const { item, mode, outcome, onSubmit, onSkipType } = view;
   const { codeRunner } = useServices();
   const starter = item.codeStarter ?? "";
   const editorRef = useRef<CodeEditorHandle>(null);
+  const outputRef = useRef<View>(null);
   const [isEdited, setIsEdited] = useState(false);
   const [isBlank, setIsBlank] = useState(starter.trim() === "");
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
@@ -65,7 +66,7 @@ export function CodeView({ runtime, ...view }: ItemViewProps & { runtime: CodeRu
     <ItemLayout
       view={view}
       defaultCaption="Write the code"
-      keepsEndVisible={false}
+      focusRef={outcome ? outputRef : undefined}
       actions={
         <>
           <View style={styles.actions}>
@@ -112,7 +113,11 @@ export function CodeView({ runtime, ...view }: ItemViewProps & { runtime: CodeRu
           ]}
         />
       )}
-      {result && !isRunnerUnavailable && <RunOutput result={result} />}
+      {result && !isRunnerUnavailable && (
+        <View ref={outputRef}>
+          <RunOutput result={result} />
+        </View>
+      )}
       {showsCheck && (
         <CheckDetails item={item} runtime={runtime} isPassed={outcome?.isCorrect === true} />
       )}

@@ -9,12 +9,12 @@ import { useColors } from "@/hooks/useTheme";
 import type { Item } from "@/types/item";
 import { removeMarkup } from "@/utils/markup";
 
+import type { Outcome } from "./itemViewProps";
+import { RightAnswer } from "./RightAnswer";
 import { Icon } from "../ui/Icon";
 import { RichText } from "../ui/RichText";
 import { Footer } from "../ui/Screen";
 import { Text } from "../ui/Text";
-import type { Outcome } from "./itemViewProps";
-import { RightAnswer } from "./RightAnswer";
 
 const ENTRANCE_OFFSET = 120;
 

@@ -1,5 +1,5 @@
-import { Button, type ButtonProps } from "../ui/Button";
 import type { ItemViewProps } from "./itemViewProps";
+import { Button, type ButtonProps } from "../ui/Button";
 
 type GiveUpButtonProps = Pick<ItemViewProps, "onSubmit"> & Pick<ButtonProps, "variant">;
 

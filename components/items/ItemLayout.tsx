@@ -1,13 +1,13 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from "react";
-import { Animated, Keyboard, StyleSheet } from "react-native";
+import { useEffect, type PropsWithChildren, type ReactNode, type RefObject } from "react";
+import { Animated, Keyboard, StyleSheet, type View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import { useServices } from "@/hooks/useServices";
 import { useSpring } from "@/hooks/useSpring";
 
+import type { ItemViewProps } from "./itemViewProps";
 import { Footer, Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
-import type { ItemViewProps } from "./itemViewProps";
 
 const SHAKE = { velocity: 700, stiffness: 1600, damping: 22 };
 
@@ -15,7 +15,8 @@ interface ItemLayoutProps {
   view: ItemViewProps;
   defaultCaption: string;
   actions: ReactNode;
-  keepsEndVisible?: boolean;
+  /** The part to keep in view above the keyboard or the feedback. */
+  focusRef?: RefObject<View | null>;
 }
 
 /** The frame that every type of item shares. It plays the haptic and the shake of an outcome. */
@@ -23,7 +24,7 @@ export function ItemLayout({
   view,
   defaultCaption,
   actions,
-  keepsEndVisible = true,
+  focusRef,
   children,
 }: PropsWithChildren<ItemLayoutProps>) {
   const { haptics } = useServices();
@@ -41,7 +42,7 @@ export function ItemLayout({
     <Screen
       header={view.header}
       footer={view.outcome ? view.feedback : <Footer>{actions}</Footer>}
-      keepsEndVisible={keepsEndVisible}
+      focusRef={focusRef}
     >
       <Animated.View style={[styles.content, { transform: [{ translateX }] }]}>
         <Text variant="label" isMuted>

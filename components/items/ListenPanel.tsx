@@ -5,12 +5,12 @@ import { ERROR_MESSAGES } from "@/constants/errorMessages";
 import { SPACING } from "@/constants/theme";
 import { usePlayback } from "@/hooks/usePlayback";
 
+import type { ItemViewProps } from "./itemViewProps";
+import { MediaButton } from "./MediaButton";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
-import type { ItemViewProps } from "./itemViewProps";
-import { MediaButton } from "./MediaButton";
 
 /** Plays a listen item on arrival and on request, and shows its text once it is answered. */
 export function ListenPanel({

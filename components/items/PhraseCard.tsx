@@ -5,9 +5,9 @@ import { compareWords } from "@/domain/wordComparison";
 import { useColors } from "@/hooks/useTheme";
 import type { Item } from "@/types/item";
 
+import { SpeakerButton } from "./SpeakerButton";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
-import { SpeakerButton } from "./SpeakerButton";
 
 const LONG_PHRASE_LENGTH = 28;
 

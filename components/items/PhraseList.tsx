@@ -1,7 +1,7 @@
 import type { Phrase } from "@/types/lesson";
 
-import { Row, RowGroup } from "../ui/Row";
 import { SpeakerButton } from "./SpeakerButton";
+import { Row, RowGroup } from "../ui/Row";
 
 export function PhraseList({ phrases, locale }: { phrases: Phrase[]; locale: string }) {
   return (

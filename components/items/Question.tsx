@@ -4,11 +4,10 @@ import { useColors } from "@/hooks/useTheme";
 import type { Item } from "@/types/item";
 import { removeMarkup } from "@/utils/markup";
 
+import type { Outcome } from "./itemViewProps";
 import { CodeBlock } from "../code/CodeBlock";
 import { DatasetTables } from "../code/DatasetTables";
 import { RichText } from "../ui/RichText";
-
-import type { Outcome } from "./itemViewProps";
 
 const LONG_PROMPT_LENGTH = 70;
 

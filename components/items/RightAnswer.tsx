@@ -4,9 +4,9 @@ import { SPACING } from "@/constants/theme";
 import { SUBJECTS } from "@/content/subjects";
 import type { Item } from "@/types/item";
 
+import { AnswerText } from "./AnswerText";
 import { CodeBlock } from "../code/CodeBlock";
 import { Text } from "../ui/Text";
-import { AnswerText } from "./AnswerText";
 
 export function RightAnswer({ item }: { item: Item }) {
   const { codeRuntime } = SUBJECTS[item.subjectId];

@@ -7,10 +7,6 @@ import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useServices } from "@/hooks/useServices";
 import { getErrorCode } from "@/services/serviceError";
 
-import { OutputCard } from "../code/OutputCard";
-import { Banner } from "../ui/Banner";
-import { Button } from "../ui/Button";
-import { Text } from "../ui/Text";
 import { ItemLayout } from "./ItemLayout";
 import type { ItemViewProps } from "./itemViewProps";
 import { LevelMeter, type LevelMeterHandle } from "./LevelMeter";
@@ -18,6 +14,10 @@ import { MediaButton } from "./MediaButton";
 import { PhraseCard } from "./PhraseCard";
 import { SpeechAccessView } from "./SpeechAccessView";
 import { useSpeechAccess } from "./useSpeechAccess";
+import { OutputCard } from "../code/OutputCard";
+import { Banner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { Text } from "../ui/Text";
 
 type Phase =
   | { name: "idle"; errorMessage?: string }
@@ -38,6 +38,7 @@ export function SpeakView(view: ItemViewProps) {
   const { audio, speech } = useServices();
   const controls = useSpeechAccess(locale);
   const meterRef = useRef<LevelMeterHandle>(null);
+  const recorderRef = useRef<View>(null);
   const [phase, setPhase] = useState<Phase>({ name: "idle" });
   const { access } = controls;
   const isRecording = phase.name === "recording";
@@ -83,6 +84,7 @@ export function SpeakView(view: ItemViewProps) {
   return (
     <ItemLayout
       view={view}
+      focusRef={recorderRef}
       defaultCaption="Say this out loud"
       actions={
         <>
@@ -105,7 +107,7 @@ export function SpeakView(view: ItemViewProps) {
       )}
       {phase.name === "idle" && phase.errorMessage && <Banner message={phase.errorMessage} />}
       {!outcome && (
-        <View style={styles.recorder}>
+        <View ref={recorderRef} style={styles.recorder}>
           {transcript === null && <LevelMeter key={phase.name} ref={meterRef} />}
           <MediaButton
             icon={isRecording ? "stop" : "mic"}

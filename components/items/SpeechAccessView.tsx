@@ -4,11 +4,11 @@ import { SUBJECTS } from "@/content/subjects";
 import { useOpenSettings } from "@/hooks/useOpenSettings";
 import type { SpeechAccess } from "@/store/actions/speechAccess";
 
-import { Button, type ButtonProps } from "../ui/Button";
-import { EmptyState, type EmptyStateProps } from "../ui/EmptyState";
 import { ItemLayout } from "./ItemLayout";
 import type { ItemViewProps } from "./itemViewProps";
 import type { SpeechAccessControls } from "./useSpeechAccess";
+import { Button, type ButtonProps } from "../ui/Button";
+import { EmptyState, type EmptyStateProps } from "../ui/EmptyState";
 
 type MissingAccess = Exclude<SpeechAccess, "granted">;
 

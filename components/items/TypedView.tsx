@@ -1,18 +1,20 @@
 import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { SPACING } from "@/constants/theme";
 import { SUBJECTS } from "@/content/subjects";
 import type { TextEditorHandle } from "@/hooks/useTextEditor";
 import type { Item } from "@/types/item";
 
-import { getSymbolKeys } from "../code/symbolKeys";
-import { Button, ButtonRow } from "../ui/Button";
-import { KeyRow, type Key } from "../ui/KeyRow";
 import { AnswerInput } from "./AnswerInput";
 import { GiveUpButton } from "./GiveUpButton";
 import { ItemLayout } from "./ItemLayout";
 import type { ItemViewProps } from "./itemViewProps";
 import { ListenPanel, SkipListeningButton } from "./ListenPanel";
 import { Question } from "./Question";
+import { getSymbolKeys } from "../code/symbolKeys";
+import { Button, ButtonRow } from "../ui/Button";
+import { KeyRow, type Key } from "../ui/KeyRow";
 
 function getCaption(item: Item): string {
   if (item.type === "listen") return "Listen";
@@ -29,6 +31,7 @@ function getExtraKeys(item: Item): Key[] {
 export function TypedView(view: ItemViewProps) {
   const { item, outcome, onSubmit } = view;
   const inputRef = useRef<TextEditorHandle>(null);
+  const answerRef = useRef<View>(null);
   const [hasText, setHasText] = useState(false);
   const isListening = item.type === "listen";
   const isCode = !item.locale;
@@ -40,6 +43,7 @@ export function TypedView(view: ItemViewProps) {
   return (
     <ItemLayout
       view={view}
+      focusRef={answerRef}
       defaultCaption={getCaption(item)}
       actions={
         <ButtonRow>
@@ -50,21 +54,29 @@ export function TypedView(view: ItemViewProps) {
     >
       <Question item={item} outcome={outcome} />
       {isListening && <ListenPanel view={view} />}
-      <AnswerInput
-        ref={inputRef}
-        isCode={isCode}
-        outcome={outcome}
-        onEdit={(text) => setHasText(text.trim() !== "")}
-        onSubmit={submitText}
-      />
-      {!outcome && (
-        <KeyRow
-          keys={getExtraKeys(item)}
-          textVariant={isCode ? "code" : "option"}
-          onInsert={(text) => inputRef.current?.insert(text)}
+      <View ref={answerRef} style={styles.answer}>
+        <AnswerInput
+          ref={inputRef}
+          isCode={isCode}
+          // A snippet or a table has to be read first, and the keyboard would push it out of view.
+          isFocusedAtOnce={!isCode && !isListening}
+          outcome={outcome}
+          onEdit={(text) => setHasText(text.trim() !== "")}
+          onSubmit={submitText}
         />
-      )}
+        {!outcome && (
+          <KeyRow
+            keys={getExtraKeys(item)}
+            textVariant={isCode ? "code" : "option"}
+            onInsert={(text) => inputRef.current?.insert(text)}
+          />
+        )}
+      </View>
       {isListening && <SkipListeningButton view={view} />}
     </ItemLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  answer: { gap: SPACING.md },
+});

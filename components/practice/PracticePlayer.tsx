@@ -5,9 +5,9 @@ import { usePreparedAudio } from "@/hooks/usePlayback";
 import { useSandbox } from "@/hooks/useSandbox";
 import type { Item, ItemType } from "@/types/item";
 
+import { PracticeItem } from "./PracticeItem";
 import { ProgressHeader } from "../items/ProgressHeader";
 import { Text } from "../ui/Text";
-import { PracticeItem } from "./PracticeItem";
 
 export interface PracticeScore {
   answerCount: number;

@@ -6,12 +6,12 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useStreakLength } from "@/hooks/useStreakLength";
 import { useColors } from "@/hooks/useTheme";
 
+import type { PracticeScore } from "./PracticePlayer";
 import { Dial } from "../ui/Dial";
 import { Icon } from "../ui/Icon";
 import { Footer, Screen } from "../ui/Screen";
 import { StatTiles } from "../ui/StatTiles";
 import { Text } from "../ui/Text";
-import type { PracticeScore } from "./PracticePlayer";
 
 interface PracticeSummaryProps {
   title: string;

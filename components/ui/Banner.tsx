@@ -35,7 +35,7 @@ export function Banner({
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} variant="link" {...action} />
+              <Button key={action.label} variant="link" style={styles.action} {...action} />
             ))}
           </View>
         )}
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   body: { flex: 1, gap: 2 },
+  action: { justifyContent: "flex-start" },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",

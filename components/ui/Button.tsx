@@ -1,8 +1,7 @@
-import { Children, type PropsWithChildren } from "react";
+import { type PropsWithChildren } from "react";
 import {
   ActivityIndicator,
   StyleSheet,
-  View,
   type GestureResponderEvent,
   type StyleProp,
   type ViewStyle,
@@ -20,6 +19,7 @@ import {
 import { useColors } from "@/hooks/useTheme";
 
 import { detectDoubleTap } from "./doubleTap";
+import { Grid } from "./Grid";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -83,17 +83,9 @@ export function Button(props: ButtonProps) {
   );
 }
 
-/** Lays buttons side by side, and stacks them when their labels do not fit. */
+/** Lays buttons side by side, and stacks them at large text sizes. */
 export function ButtonRow({ children }: PropsWithChildren) {
-  return (
-    <View style={styles.row}>
-      {Children.toArray(children).map((child, index) => (
-        <View key={index} style={styles.rowCell}>
-          {child}
-        </View>
-      ))}
-    </View>
-  );
+  return <Grid columnCount={2}>{children}</Grid>;
 }
 
 const styles = StyleSheet.create({
@@ -117,6 +109,4 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  rowCell: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
 });

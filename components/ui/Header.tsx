@@ -34,7 +34,7 @@ export function BackHeader({
 }: HeaderProps & { onBack(): void; isModal?: boolean }) {
   return (
     <View style={styles.backHeader}>
-      <View style={styles.side}>
+      <View style={[styles.side, accessory !== undefined && styles.wideSide]}>
         <IconButton
           icon={isModal ? "close" : "chevron-back"}
           label={isModal ? "Close" : "Back"}
@@ -52,7 +52,9 @@ export function BackHeader({
 const styles = StyleSheet.create({
   titleHeader: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   backHeader: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE + SPACING.lg },
+  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE },
+  // About as wide as a text accessory, which keeps the title centered.
+  wideSide: { minWidth: MIN_TOUCH_SIZE + SPACING.md },
   end: { alignItems: "flex-end" },
   title: { flexShrink: 1 },
 });

@@ -1,10 +1,13 @@
 import { Text as NativeText } from "react-native";
 
-import { CODE_FONT, FONTS } from "@/constants/theme";
+import { CODE_FONT, FONTS, TYPOGRAPHY } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { parseMarkup } from "@/utils/markup";
 
 import { Text, type TextProps } from "./Text";
+
+/** Space Mono looks larger than Inter at the same size. */
+const CODE_SCALE = 0.92;
 
 interface RichTextProps extends Omit<TextProps, "children"> {
   /** Course prose. Never text that the learner typed, which must not be read as markup. */
@@ -14,6 +17,7 @@ interface RichTextProps extends Omit<TextProps, "children"> {
 
 export function RichText({ markup, filledBlank, ...textProps }: RichTextProps) {
   const styles = useStyles();
+  const codeSize = { fontSize: TYPOGRAPHY[textProps.variant ?? "body"].fontSize * CODE_SCALE };
   return (
     <Text {...textProps}>
       {parseMarkup(markup).map(({ type, text }, index) => {
@@ -26,7 +30,7 @@ export function RichText({ markup, filledBlank, ...textProps }: RichTextProps) {
           );
         }
         return (
-          <NativeText key={index} style={styles[type]}>
+          <NativeText key={index} style={[styles[type], type === "code" && codeSize]}>
             {type === "blank" ? text.repeat(2) : text}
           </NativeText>
         );

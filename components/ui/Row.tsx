@@ -1,7 +1,8 @@
-import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { Children, Fragment, isValidElement, useContext, type ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 
 import { SPACING } from "@/constants/theme";
+import { FontScaleContext } from "@/context/FontScaleContext";
 import { createThemedStyles, useColors } from "@/hooks/useTheme";
 
 import { Card } from "./Card";
@@ -10,6 +11,7 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 export const ROW_MIN_HEIGHT = 56;
+const MIN_TEXT_WIDTH = 108;
 
 interface RowProps {
   title: string;
@@ -40,12 +42,13 @@ export function Row({
 }: RowProps) {
   const colors = useColors();
   const styles = useStyles();
+  const fontScale = useContext(FontScaleContext);
   const chevron = onPress && <Icon name="chevron-forward" color={colors.textMuted} size={18} />;
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="bodyStrong" color={titleColor}>
             {title}
           </Text>
@@ -96,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
-    paddingVertical: SPACING.md - 1,
+    paddingVertical: SPACING.sm + 1,
   },
   body: {
     flex: 1,
@@ -106,7 +109,7 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexBasis: 120, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 1 },
   details: { marginTop: SPACING.xs + 2 },
   group: { gap: 0, paddingVertical: 0 },
   separator: { height: 1, backgroundColor: colors.border },

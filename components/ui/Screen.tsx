@@ -1,6 +1,13 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { NavigationRouteContext, useScrollToTop } from "@react-navigation/native";
-import { useContext, useRef, type PropsWithChildren, type ReactNode, type RefObject } from "react";
+import {
+  useContext,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+} from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -47,25 +54,38 @@ interface ScreenProps {
   header?: ReactNode;
   /** Usually a `Footer`. */
   footer?: ReactNode;
-  /** Scrolls to the end when the keyboard or a larger footer takes space away. */
-  keepsEndVisible?: boolean;
+  /** Scrolled into view when the keyboard or a larger footer takes space away. */
+  focusRef?: RefObject<View | null>;
 }
 
-export function Screen({
-  header,
-  footer,
-  keepsEndVisible,
-  children,
-}: PropsWithChildren<ScreenProps>) {
+export function Screen({ header, footer, focusRef, children }: PropsWithChildren<ScreenProps>) {
   const styles = useScreenStyles();
   const bottomInset = useBottomInset();
   const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
   const heightRef = useRef(0);
+  const contentHeightRef = useRef(0);
+  const [isScrollable, setIsScrollable] = useState(false);
   const isInNavigator = useContext(NavigationRouteContext) !== undefined;
 
+  const handleContentHeight = (contentHeight: number) => {
+    contentHeightRef.current = contentHeight;
+    // The content's bottom padding may be cut without hiding anything.
+    setIsScrollable(heightRef.current > 0 && contentHeight > heightRef.current + SPACING.lg);
+  };
+
+  const scrollToFocus = (viewportHeight: number) => {
+    if (!contentRef.current) return;
+    focusRef?.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const offset = Math.min(top, top + height + SPACING.sm - viewportHeight);
+      if (offset > 0) scrollRef.current?.scrollTo({ y: offset });
+    });
+  };
+
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    if (keepsEndVisible && layout.height < heightRef.current) scrollRef.current?.scrollToEnd();
+    if (layout.height < heightRef.current) scrollToFocus(layout.height);
     heightRef.current = layout.height;
+    handleContentHeight(contentHeightRef.current);
   };
 
   return (
@@ -74,15 +94,19 @@ export function Screen({
         ref={scrollRef}
         tabIndex={0}
         onLayout={handleLayout}
+        onContentSizeChange={(_width, height) => handleContentHeight(height)}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
-        contentContainerStyle={[
-          styles.content,
-          !footer && { paddingBottom: bottomInset + SPACING.lg },
-        ]}
+        contentContainerStyle={styles.scrollContent}
       >
-        {children}
+        <View
+          ref={contentRef}
+          style={[styles.content, !footer && { paddingBottom: bottomInset + SPACING.lg }]}
+        >
+          {children}
+        </View>
       </ScrollView>
+      {footer && isScrollable && <View style={styles.divider} />}
       {footer}
       {isInNavigator && <ScrollToTopOnTabPress scrollRef={scrollRef} />}
     </ScreenFrame>
@@ -94,10 +118,12 @@ function ScrollToTopOnTabPress({ scrollRef }: { scrollRef: RefObject<ScrollView 
   return null;
 }
 
-export const useScreenStyles = createThemedStyles((colors) => ({
+const useScreenStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   scroll: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  divider: { height: 1, marginBottom: -1, backgroundColor: colors.border },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 }));

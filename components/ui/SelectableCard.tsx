@@ -32,10 +32,22 @@ export function SelectableCard({
   );
 }
 
-export function SelectionMark({ isSelected, isWrong }: SelectionProps) {
+/** An answer that `isUnchecked` gets a dot, since a check mark would read as correct. */
+export function SelectionMark({
+  isSelected,
+  isWrong,
+  isUnchecked,
+}: SelectionProps & { isUnchecked?: boolean }) {
   const colors = useColors();
   if (isWrong) return <Icon name="close-circle" color={colors.tones.danger.text} size={24} />;
-  if (isSelected) return <Icon name="checkmark-circle" color={colors.accent} size={24} />;
+  if (isSelected)
+    return (
+      <Icon
+        name={isUnchecked ? "radio-button-on" : "checkmark-circle"}
+        color={colors.accent}
+        size={24}
+      />
+    );
   return <Icon name="ellipse-outline" color={colors.mutedMark} size={24} />;
 }
 

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { IconName } from "@/constants/icons";
-import { SPACING, type Tone } from "@/constants/theme";
+import { SPACING, TABULAR, type Tone } from "@/constants/theme";
 import { useColors } from "@/hooks/useTheme";
 
 import { Card } from "./Card";
+import { Grid } from "./Grid";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -18,14 +19,14 @@ interface Stat {
 export function StatTiles({ stats }: { stats: Stat[] }) {
   const { tones } = useColors();
   return (
-    <View style={styles.row}>
+    <Grid columnCount={stats.length}>
       {stats.map(({ icon, value, label, tone = "primary" }) => (
         <Card
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.tile, { minWidth: `${84 / stats.length}%` }]}
+          style={styles.tile}
         >
           <Icon name={icon} color={tones[tone].text} />
           <Text variant="prompt" style={styles.value}>
@@ -36,12 +37,11 @@ export function StatTiles({ stats }: { stats: Stat[] }) {
           </Text>
         </Card>
       ))}
-    </View>
+    </Grid>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   tile: { flexGrow: 1, gap: 0, paddingRight: SPACING.xs },
-  value: { marginTop: SPACING.xs, fontVariant: ["tabular-nums"] },
+  value: { marginTop: SPACING.xs, ...TABULAR },
 });

@@ -1,16 +1,18 @@
 import { useEffect, useReducer, type PropsWithChildren } from "react";
-import { Animated, StyleSheet } from "react-native";
+import { Animated } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
 import { ToastContext, type ToastMessage } from "@/context/ToastContext";
 import { useSpringToward } from "@/hooks/useSpring";
+import { createThemedStyles } from "@/hooks/useTheme";
 
 import { Banner } from "./Banner";
 
 const DURATIONS_MS = { primary: 3_500, danger: 6_000 };
 
 function Toast({ text, tone }: ToastMessage) {
+  const styles = useStyles();
   const top = useSafeAreaInsets().top + SPACING.xs;
   const translateY = useSpringToward(0, -(top + MIN_TOUCH_SIZE));
   return (
@@ -51,12 +53,13 @@ export function ToastProvider({ children }: PropsWithChildren) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   toast: {
     position: "absolute",
     left: SPACING.md,
     right: SPACING.md,
     borderRadius: RADIUS.card,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
     pointerEvents: "none",
   },
-});
+}));

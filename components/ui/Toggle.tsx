@@ -1,4 +1,4 @@
-import { Switch } from "react-native";
+import { StyleSheet, Switch } from "react-native";
 
 import { useColors } from "@/hooks/useTheme";
 
@@ -16,7 +16,12 @@ export function Toggle({ label, isOn, onChange }: ToggleProps) {
       value={isOn}
       onValueChange={onChange}
       trackColor={{ true: colors.accent, false: colors.borderStrong }}
-      style={{ alignSelf: "center" }}
+      style={styles.toggle}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS a Switch aligns itself to the top of a row.
+  toggle: { alignSelf: "center" },
+});

@@ -1,4 +1,4 @@
-import { interpretJavaScript } from "../interpreters/javascript";
 import { serveInterpreter } from "./serveInterpreter";
+import { interpretJavaScript } from "../interpreters/javascript";
 
 serveInterpreter(() => interpretJavaScript);

@@ -1,5 +1,5 @@
-import { ALL, failNextCall, setUpStore } from "@/test/support/storeHarness";
 import { createTestDevice, launchStore, selectApps } from "@/test/support/storeDriver";
+import { ALL, failNextCall, setUpStore } from "@/test/support/storeHarness";
 
 const FIVE_APPS = ["clips", "chatter", "snapshots", "arcade", "beats"];
 const PLUS_SELECTION = { ...selectApps(...FIVE_APPS), categoryTokens: ["social"] };

@@ -114,6 +114,15 @@ describe("clock changes", () => {
     expect(app.document).toMatchObject({ balance: 0, activeUnlock: null });
     expect(app.isShielded()).toBe(true);
   });
+
+  test("a time that only the system has seen counts as the last time seen", async () => {
+    const app = await setUpUnlock();
+    await app.services.screenTime.getStatus();
+    app.services.clock.reboot();
+    app.services.clock.shiftWallClock(-2 * MINUTE_MS);
+    await app.relaunch();
+    expect(app.document).toMatchObject({ balance: 0, activeUnlock: null });
+  });
 });
 
 describe("authorization", () => {

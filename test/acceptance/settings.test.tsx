@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import appConfig from "@/app.json";
 import licenseNotices from "@/app/settings/licenseNotices.json";
+import appConfig from "@/app.json";
 import { device, isAppShielded, prepareDevice } from "@/test/support/appDevice";
 import { answerItem, getBalance, isChoice, launchToLessonItem } from "@/test/support/appFlows";
 import { launchApp, launchOnboardedApp, relaunchApp } from "@/test/support/appLaunch";

@@ -23,6 +23,7 @@ export function createDeviceState(seed = 20_270_110) {
     billing: createBillingState(),
     clock: createClockState(),
     codeRunner: createCodeRunnerState(),
+    fontScale: 1,
     haptics,
     network: { isOnline: true },
     notifications: createNotificationsState(),

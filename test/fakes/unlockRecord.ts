@@ -44,7 +44,10 @@ export function advanceUnlock(
   now: ClockReading,
 ): "running" | "rescheduled" | "expired" {
   if (now.bootId !== record.bootId) {
-    if (now.wallMs < record.lastSeenWallMs) return "expired";
+    if (now.wallMs < record.lastSeenWallMs) {
+      record.endedAt = { ...now, wallMs: record.endAtMs };
+      return "expired";
+    }
     Object.assign(record, createDeadline(now, record.endAtMs - now.wallMs));
   }
   record.lastSeenWallMs = now.wallMs;

@@ -1,4 +1,4 @@
-import { defineSharedTests } from "./suites";
 import { test } from "./chromiumHost";
+import { defineSharedTests } from "./suites";
 
 defineSharedTests(test);

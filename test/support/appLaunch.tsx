@@ -1,5 +1,6 @@
-import { renderAsync, screen } from "@testing-library/react-native";
 import { format } from "node:util";
+
+import { renderAsync, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 

@@ -36,6 +36,8 @@ export async function scaleText(app: AppDriver, scale: number) {
   const limitsByFontSize = Object.fromEntries(
     Object.entries(MAX_FONT_SCALES).map(([variant, max]) => [TYPOGRAPHY[variant].fontSize, max]),
   );
+  await app.page.evaluate((fontScale) => (window.device.state.fontScale = fontScale), scale);
+  await app.page.locator(`[data-font-scale="${scale}"]`).waitFor({ state: "attached" });
   await app.page.locator(APP_SELECTOR).evaluateAll(
     (roots, { scale, limitsByFontSize, iconFont, dialLimit }) => {
       function getLimit(element, { fontFamily, fontSize }) {
@@ -47,16 +49,18 @@ export async function scaleText(app: AppDriver, scale: number) {
         return Math.min(containerLimit, limitsByFontSize[parseFloat(fontSize)] ?? Infinity);
       }
 
-      // Nested text inherits its size, so only the outermost text elements are scaled.
+      // Nested text inherits its size, so it is scaled only if it sets its own.
       const elements = roots.flatMap((root) => [
-        ...root.querySelectorAll<HTMLElement>("[dir=auto], input, textarea"),
+        ...root.querySelectorAll<HTMLElement>(
+          "[dir=auto], span[style*=font-size], input, textarea",
+        ),
       ]);
       for (const element of elements) {
         const style = getComputedStyle(element);
         const { fontSize, lineHeight } = style;
         const factor = Math.min(scale, getLimit(element, style));
         element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
-        if (lineHeight !== "normal")
+        if (lineHeight !== "normal" && element.tagName !== "SPAN")
           element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
       }
     },

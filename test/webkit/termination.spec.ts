@@ -2,8 +2,8 @@ import { expect } from "@playwright/test";
 
 import { measureCpuCores } from "@/scripts/browsers/processTree";
 
-import { ENDLESS_LOOPS, expectRecovery } from "../sandbox/suites/limits";
 import { test } from "./webkitHost";
+import { ENDLESS_LOOPS, expectRecovery } from "../sandbox/suites/limits";
 
 /** A loop that is still running uses a whole core, or its share of one on a busy machine. */
 const MAX_IDLE_CORES = 0.15;

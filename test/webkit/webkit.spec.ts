@@ -1,4 +1,4 @@
-import { defineSharedTests } from "../sandbox/suites";
 import { test } from "./webkitHost";
+import { defineSharedTests } from "../sandbox/suites";
 
 defineSharedTests(test);

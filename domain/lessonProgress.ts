@@ -8,12 +8,22 @@ export function findProgress(
   return records.find((record) => record.lessonId === lessonId);
 }
 
-function isLessonDone(records: LessonProgress[], lesson: LessonSummary): boolean {
-  return findProgress(records, lesson.id)?.status === "done";
+/** Indexed once for each list of records, which is immutable. */
+const doneIdsByRecords = new WeakMap<LessonProgress[], Set<string>>();
+
+function getDoneLessonIds(records: LessonProgress[]): Set<string> {
+  let doneIds = doneIdsByRecords.get(records);
+  if (!doneIds) {
+    doneIds = new Set();
+    for (const record of records) if (record.status === "done") doneIds.add(record.lessonId);
+    doneIdsByRecords.set(records, doneIds);
+  }
+  return doneIds;
 }
 
 export function countDoneLessons(records: LessonProgress[], lessons: LessonSummary[]): number {
-  return lessons.filter((lesson) => isLessonDone(records, lesson)).length;
+  const doneIds = getDoneLessonIds(records);
+  return lessons.filter(({ id }) => doneIds.has(id)).length;
 }
 
 /** Returns the items that the current attempt has yet to pass. */
@@ -35,7 +45,7 @@ export function completeItem(
   const isLessonFinished = remainingItemIds.length === 0;
   const updated: LessonProgress = {
     lessonId: lesson.id,
-    status: isLessonFinished || isLessonDone(records, lesson) ? "done" : "inProgress",
+    status: isLessonFinished || getDoneLessonIds(records).has(lesson.id) ? "done" : "inProgress",
     completedItemIds: isLessonFinished
       ? []
       : lesson.itemIds.filter((id) => !remainingItemIds.includes(id)),
@@ -53,7 +63,6 @@ export function findNextLesson(
   const lessonIds = lessons.map(({ id }) => id);
   const latestRecord = records.findLast((record) => lessonIds.includes(record.lessonId));
   const startIndex = latestRecord ? lessonIds.indexOf(latestRecord.lessonId) : 0;
-  return [...lessons.slice(startIndex), ...lessons].find(
-    (lesson) => !isLessonDone(records, lesson),
-  );
+  const doneIds = getDoneLessonIds(records);
+  return [...lessons.slice(startIndex), ...lessons].find(({ id }) => !doneIds.has(id));
 }

@@ -39,7 +39,9 @@ export function isRecordOf<T>(guard: Guard<T>): Guard<Record<string, T>> {
 
 /** The compiler requires a guard for every field of `T`. */
 export function hasFields<T>(guards: { [Key in keyof T]-?: Guard<T[Key]> }): Guard<T> {
-  const fieldGuards = Object.entries<Guard<unknown>>(guards);
-  return (value): value is T =>
-    isObject(value) && fieldGuards.every(([key, guard]) => guard(value[key]));
+  return (value): value is T => {
+    if (!isObject(value)) return false;
+    for (const key in guards) if (!guards[key](value[key])) return false;
+    return true;
+  };
 }

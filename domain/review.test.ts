@@ -51,6 +51,12 @@ test("a review holds the 10 longest overdue items", () => {
   expect(selectDueItemIds(entries, TODAY)).toEqual([..."lkjihgfedc"]);
 });
 
+test("a review keeps the items of one level together", () => {
+  const itemIds = ["sql-applied-e001", "french-applied-e001", "sql-applied-e002"];
+  const entries = itemIds.map((itemId, index) => buildEntry(1, index, itemId));
+  expect(selectDueItemIds(entries, TODAY)).toEqual([itemIds[0], itemIds[2], itemIds[1]]);
+});
+
 test.each([
   [TODAY, { dueCount: 2, daysUntilNext: 3 }],
   [TODAY + 3, { dueCount: 3, daysUntilNext: 4 }],

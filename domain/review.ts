@@ -37,13 +37,27 @@ function isDue(entry: ReviewEntry, today: number): boolean {
   return entry.correctCount === 0 || entry.dueDay <= today;
 }
 
-/** Returns the items for one review, the longest overdue first. */
+/** An item id starts with its subject and level. */
+function getLevelPrefix({ itemId }: ReviewEntry): string {
+  return itemId.split("-", 2).join("-");
+}
+
+/**
+ * Returns the items for one review, starting with the longest overdue. The items of one level stay
+ * together, so that a review changes subject, and loads content, as rarely as possible.
+ */
 export function selectDueItemIds(entries: ReviewEntry[], today: number): string[] {
-  return entries
+  const dueEntries = entries
     .filter((entry) => isDue(entry, today))
-    .sort((left, right) => left.dueDay - right.dueDay)
-    .slice(0, MAX_REVIEW_LENGTH)
-    .map((entry) => entry.itemId);
+    .sort((left, right) => left.dueDay - right.dueDay);
+  const itemIdsByLevel = new Map<string, string[]>();
+  for (const entry of dueEntries) {
+    const prefix = getLevelPrefix(entry);
+    const itemIds = itemIdsByLevel.get(prefix) ?? [];
+    itemIds.push(entry.itemId);
+    itemIdsByLevel.set(prefix, itemIds);
+  }
+  return [...itemIdsByLevel.values()].flat().slice(0, MAX_REVIEW_LENGTH);
 }
 
 /** Counts entries by due day. All that are due share day 0, which bounds the result's length. */

@@ -29,7 +29,10 @@ export function countActiveDay(statistics: Statistics, now: LocalTime): Statisti
   return { ...statistics, streak: extendStreak(statistics.streak, now) };
 }
 
-export function getDailyMinutes(statistics: Statistics, day: number): DailyMinutes {
+export function getDailyMinutes(
+  statistics: Pick<Statistics, "dailyMinutes">,
+  day: number,
+): DailyMinutes {
   return statistics.dailyMinutes.find((total) => total.day === day) ?? { day, earned: 0, spent: 0 };
 }
 
@@ -45,7 +48,10 @@ export function addDailyMinutes(statistics: Statistics, change: DailyMinutes): S
 }
 
 /** Returns the last 7 days, oldest first. */
-export function getWeekMinutes(statistics: Statistics, today: number): DailyMinutes[] {
+export function getWeekMinutes(
+  statistics: Pick<Statistics, "dailyMinutes">,
+  today: number,
+): DailyMinutes[] {
   return Array.from({ length: CHART_DAY_COUNT }, (_, index) =>
     getDailyMinutes(statistics, today - CHART_DAY_COUNT + 1 + index),
   );

@@ -1,9 +1,11 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { useContext } from "react";
+import { StyleSheet } from "react-native";
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from "@/constants/theme";
+import { ColorsContext } from "@/context/ColorsContext";
 
 export function useColors(): Colors {
-  return useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
+  return useContext(ColorsContext);
 }
 
 /** Builds a style sheet for each color scheme, and returns the hook that selects one. */
@@ -13,6 +15,6 @@ export function createThemedStyles<T extends StyleSheet.NamedStyles<T>>(
   const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
   const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
   return function useStyles() {
-    return useColorScheme() === "dark" ? darkStyles : lightStyles;
+    return useColors() === DARK_COLORS ? darkStyles : lightStyles;
   };
 }

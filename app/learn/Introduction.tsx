@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CodeBlock } from "@/components/code/CodeBlock";
@@ -13,6 +14,8 @@ import { getDataset } from "@/content/datasets";
 import { SUBJECTS } from "@/content/subjects";
 import type { IntroductionBlock, Lesson } from "@/types/lesson";
 import type { Subject } from "@/types/subject";
+
+const FIRST_SCREEN_BLOCK_COUNT = 2;
 
 function ProseTable({ columns, rows }: { columns: string[]; rows: string[][] }) {
   return (
@@ -81,9 +84,13 @@ function Block({ block, subject }: { block: IntroductionBlock; subject: Subject 
 }
 
 export function Introduction({ lesson }: { lesson: Lesson }) {
-  return lesson.introduction.map((block, index) => (
-    <Block key={index} block={block} subject={SUBJECTS[lesson.subjectId]} />
-  ));
+  // The blocks below the first screen render after it has been shown.
+  const blockCount = useDeferredValue(lesson.introduction.length, FIRST_SCREEN_BLOCK_COUNT);
+  return lesson.introduction
+    .slice(0, blockCount)
+    .map((block, index) => (
+      <Block key={index} block={block} subject={SUBJECTS[lesson.subjectId]} />
+    ));
 }
 
 const styles = StyleSheet.create({

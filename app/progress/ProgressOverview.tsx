@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SubjectTile } from "@/components/SubjectTile";
@@ -11,7 +12,7 @@ import { SPACING } from "@/constants/theme";
 import { getSubjectLessons } from "@/content/catalog";
 import { SUBJECTS } from "@/content/subjects";
 import { countDoneLessons } from "@/domain/lessonProgress";
-import { getAccuracyPercent, getWeekMinutes } from "@/domain/statistics";
+import { getAccuracyPercent } from "@/domain/statistics";
 import { useStoreState } from "@/hooks/useStore";
 import { useStreakLength } from "@/hooks/useStreakLength";
 import type { AnswerCount } from "@/types/statistics";
@@ -39,7 +40,6 @@ function AccuracyRow({ count }: { count: AnswerCount }) {
 export function ProgressOverview() {
   const navigation = useAppNavigation();
   const statistics = useStoreState((state) => state.document.statistics);
-  const today = useStoreState((state) => state.today);
   const lessonProgress = useStoreState((state) => state.lessonProgress);
   const streakLength = useStreakLength();
   const reviewSummary = useReviewSummary();
@@ -48,6 +48,9 @@ export function ProgressOverview() {
   const subjectCounts = SUBJECT_IDS.flatMap((id) =>
     statistics.answerCounts.filter(({ subjectId }) => subjectId === id),
   );
+
+  // The accuracy rows render after the top of the screen has been shown.
+  const showsAccuracy = useDeferredValue(subjectCounts.length > 0, false);
 
   return (
     <View style={styles.overview}>
@@ -63,7 +66,7 @@ export function ProgressOverview() {
           },
         ]}
       />
-      <WeekChart week={getWeekMinutes(statistics, today)} />
+      <WeekChart />
       <RowGroup>
         <Row
           title="Review"
@@ -74,7 +77,7 @@ export function ProgressOverview() {
           onPress={() => navigation.navigate("Review")}
         />
       </RowGroup>
-      {subjectCounts.length > 0 && (
+      {showsAccuracy && (
         <Section title="Accuracy">
           <RowGroup>
             {subjectCounts.map((count) => (

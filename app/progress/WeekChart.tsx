@@ -4,15 +4,19 @@ import { Card } from "@/components/ui/Card";
 import { SplitLine } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
+import { getWeekMinutes } from "@/domain/statistics";
+import { useStoreState } from "@/hooks/useStore";
 import { useColors } from "@/hooks/useTheme";
-import type { DailyMinutes } from "@/types/statistics";
 import { formatCount, formatDay } from "@/utils/formatting";
 
 const MAX_BAR_HEIGHT = 96;
 const EMPTY_BAR_HEIGHT = 3;
 const SERIES = ["earned", "spent"] as const;
 
-export function WeekChart({ week }: { week: DailyMinutes[] }) {
+export function WeekChart() {
+  const dailyMinutes = useStoreState((state) => state.document.statistics.dailyMinutes);
+  const today = useStoreState((state) => state.today);
+  const week = getWeekMinutes({ dailyMinutes }, today);
   const colors = useColors();
   const seriesColors = { earned: colors.accent, spent: colors.mutedMark };
   const maxMinutes = Math.max(...week.flatMap(({ earned, spent }) => [earned, spent]));

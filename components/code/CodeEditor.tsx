@@ -11,10 +11,9 @@ import { createThemedStyles, useColors } from "@/hooks/useTheme";
 import { MAX_SOURCE_LENGTH } from "@/types/runResult";
 import type { CodeRuntime } from "@/types/subject";
 
-import { CodeLine } from "./CodeLine";
+import { EditorLines } from "./EditorLines";
 import { RUN_ERROR_MESSAGES } from "./runErrorMessages";
 import { Banner } from "../ui/Banner";
-import { Text } from "../ui/Text";
 
 const MIN_LINE_COUNT = 5;
 /** The advance of one Space Mono character, as a fraction of the font size. */
@@ -68,18 +67,12 @@ export function CodeEditor({
       {isOverLimit && <Banner tone="danger" message={RUN_ERROR_MESSAGES.sourceTooLong} />}
       <View style={styles.editor}>
         <View aria-hidden style={[styles.lines, isEditable && styles.editableLines]}>
-          {lines.map((spans, index) => (
-            <View key={index} style={[styles.line, index + 1 === errorLine && styles.errorLine]}>
-              <Text
-                variant="code"
-                color={colors.syntax.comment}
-                style={[styles.lineNumber, { width: gutterWidth }]}
-              >
-                {index + 1}
-              </Text>
-              <CodeLine spans={spans} style={styles.lineText} />
-            </View>
-          ))}
+          <EditorLines
+            source={text}
+            lines={lines}
+            gutterWidth={gutterWidth}
+            errorLine={errorLine}
+          />
         </View>
         <TextInput
           ref={inputRef}
@@ -112,10 +105,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   lines: { marginVertical: SPACING.md },
   editableLines: { minHeight: MIN_LINE_COUNT * TYPOGRAPHY.code.lineHeight },
-  line: { flexDirection: "row", paddingRight: SPACING.sm },
-  errorLine: { backgroundColor: colors.codeErrorLine },
-  lineNumber: { paddingRight: SPACING.md, textAlign: "right" },
-  lineText: { flex: 1 },
   input: {
     ...StyleSheet.absoluteFill,
     ...TYPOGRAPHY.code,

@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { MAX_FONT_SCALES, TYPOGRAPHY, type TextVariant } from "@/constants/theme";
-import { useColors } from "@/hooks/useTheme";
+import { createThemedStyles } from "@/hooks/useTheme";
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,17 +11,25 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = "body", color, isMuted, isCentered, style, ...props }: TextProps) {
-  const colors = useColors();
+  const styles = useStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
-        TYPOGRAPHY[variant],
-        { color: color ?? (isMuted ? colors.textMuted : colors.text) },
-        isCentered && { textAlign: "center" },
+        styles[variant],
+        isMuted ? styles.muted : styles.plain,
+        color !== undefined && { color },
+        isCentered && styles.centered,
         style,
       ]}
       {...props}
     />
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  ...TYPOGRAPHY,
+  plain: { color: colors.text },
+  muted: { color: colors.textMuted },
+  centered: { textAlign: "center" },
+}));

@@ -1,7 +1,7 @@
 import { createReadStream, existsSync } from "node:fs";
 import path from "node:path";
 
-import { startLoopbackServer, type LoopbackServer } from "../browsers/loopbackServer";
+import { startLoopbackServer, type LoopbackServer } from "./loopbackServer";
 
 const EXPORT_DIRECTORY = path.resolve(__dirname, "../../dev/dist");
 const CONTENT_TYPES: Record<string, string> = {
@@ -17,6 +17,7 @@ export function serveExport(): Promise<LoopbackServer> {
     const filePath = path.join(EXPORT_DIRECTORY, pathname === "/" ? "index.html" : pathname);
     if (!existsSync(filePath)) return response.writeHead(404).end();
     const contentType = CONTENT_TYPES[path.extname(filePath)] ?? "application/octet-stream";
-    createReadStream(filePath).pipe(response.setHeader("Content-Type", contentType));
+    response.writeHead(200, { "Content-Type": contentType, "Cache-Control": "max-age=3600" });
+    createReadStream(filePath).pipe(response);
   });
 }

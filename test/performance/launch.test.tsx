@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import { device } from "@/test/support/appDevice";
+import { device, readStoredDocument } from "@/test/support/appDevice";
 import { startTest } from "@/test/support/appFlows";
 import { launchApp } from "@/test/support/appLaunch";
 import { getHeading, tapTab } from "@/test/support/appScreen";
@@ -38,7 +38,7 @@ test("launch evaluates no course items, and a test evaluates only its own level"
   expect(listEvaluatedCourseFiles()).toEqual([]);
 
   await startTest();
-  const { subjectId, level } = JSON.parse(device.state.storage.entries.document).activeTest;
+  const { subjectId, level } = readStoredDocument().activeTest;
   const directories = listEvaluatedCourseFiles()
     .filter((filePath) => path.basename(filePath) !== "datasets.json")
     .map(path.dirname);

@@ -1,16 +1,15 @@
 import { findItem, getLesson, loadLevel } from "@/content/loadLevel";
-import { drawQuestionIds } from "@/domain/questionSelection";
 import { EMPTY_SELECTION } from "@/domain/restrictions";
-import { openStore } from "@/store/openStore";
 import { DOCUMENT_KEY } from "@/store/persistence/keys";
 import { createDevice } from "@/test/fakes/device";
-import { createFakeRandom } from "@/test/fakes/random.fake";
+
+import { findQuestionSeed } from "./questionSeed";
+import { createSubmission, openReadyStore } from "./storeDriver";
 
 const START_TIME = "2027-01-11T10:00:00Z";
 const TEST_LENGTH = 5;
-const MAX_SEED_COUNT = 5_000;
 
-/** The phone of the current test. It starts as a fresh install, at `START_TIME` in UTC. */
+/** The fake device of the current test. It starts as a fresh install, at `START_TIME` in UTC. */
 export let device;
 
 beforeEach(() => {
@@ -45,8 +44,8 @@ export async function earnMinutes(actions, targetBalance) {
   const { balance, settings } = readStoredDocument();
   for (let shortfall = targetBalance - balance; shortfall > 0; shortfall -= TEST_LENGTH) {
     await actions.startEarnTest(settings.earnChoice);
-    for (const { id, answer, expectedOutput, type } of getTestQuestions().slice(0, shortfall)) {
-      await actions.submitEarnAnswer(id, { given: type === "code" ? expectedOutput : answer });
+    for (const item of getTestQuestions().slice(0, shortfall)) {
+      await actions.submitEarnAnswer(item.id, createSubmission(item, true));
     }
     await actions.leaveEarnTest();
   }
@@ -62,7 +61,7 @@ export async function prepareDevice({
   unlockMinutes = 0,
   speechPermission = "granted",
 } = {}) {
-  const { actions } = (await openStore(device.services)).store;
+  const { actions } = await openReadyStore(device.services);
   device.state.speech.permission = speechPermission;
   await actions.requestAuthorization();
   await actions.finishOnboarding(subjectId);
@@ -77,15 +76,8 @@ export async function prepareDevice({
 export function seedQuestions(areExpectedItems) {
   const { settings, tests } = readStoredDocument();
   const pool = loadLevel(settings.earnChoice.subjectId, "foundation").items;
-  for (let seed = 1; seed <= MAX_SEED_COUNT; seed += 1) {
-    const { nextFloat } = createFakeRandom({ seed });
-    const itemIds = drawQuestionIds({ pool, previousTests: tests, nextFloat }, TEST_LENGTH, []);
-    if (areExpectedItems(itemIds.map(findItem))) {
-      device.state.random.seed = seed;
-      return;
-    }
-  }
-  throw new Error(`No seed up to ${MAX_SEED_COUNT} satisfies areExpectedItems.`);
+  const { seed } = findQuestionSeed({ pool, previousTests: tests }, TEST_LENGTH, areExpectedItems);
+  device.state.random.seed = seed;
 }
 
 /** Completes a Foundation lesson up to the first later item that satisfies `isExpectedItem`. */

@@ -34,7 +34,7 @@ export function enterForeground() {
   return runAndSettle(device.services.application.enterForeground);
 }
 
-/** Returns queries for what a finger can reach: the open sheet, or else the screen. */
+/** Returns queries scoped to the topmost sheet, or to the screen if none is open. */
 function getTopLayer() {
   const sheet = screen.UNSAFE_queryAllByType(Modal).at(-1);
   return sheet ? within(sheet) : screen;

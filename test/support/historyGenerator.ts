@@ -1,24 +1,22 @@
-import { EMPTY_SELECTION } from "@/domain/restrictions";
 import type { Store } from "@/store/openStore";
-import { createDevice, type Device, type DeviceState } from "@/test/fakes/device";
+import type { Device, DeviceState } from "@/test/fakes/device";
 import type { TokenSelection } from "@/types/restrictionSet";
 
-import { createUser, openReadyStore, ROUNDS_PER_DAY } from "./historyUsage";
+import { createUser, ROUNDS_PER_DAY } from "./historyUsage";
+import { createTestDevice, openReadyStore, selectApps } from "./storeDriver";
 
 /** The host time of every history. Only `clock.advance` moves a history's clock. */
 export const HISTORY_START_MS = Date.parse("2027-01-11T00:00:00Z");
 
 const REVIEW_INTERVAL_DAYS = 7;
-const SELECTION = { ...EMPTY_SELECTION, appTokens: ["clips", "chatter", "snapshots", "arcade"] };
+const SELECTION = selectApps("clips", "chatter", "snapshots", "arcade");
 
 export function createHistoryDevice(state?: DeviceState): Device {
-  const device = createDevice(state, { readHostMs: () => HISTORY_START_MS });
-  device.state.clock.utcOffsetMinutes = 0;
-  return device;
+  return createTestDevice(state, HISTORY_START_MS);
 }
 
 export async function onboardPlusUser(device: Device, selection: TokenSelection): Promise<Store> {
-  const store = await openReadyStore(device);
+  const store = await openReadyStore(device.services);
   device.state.speech.permission = "granted";
   await store.actions.requestAuthorization();
   await store.actions.finishOnboarding("python");

@@ -8,7 +8,8 @@ import type { Store } from "@/store/openStore";
 import type { Device } from "@/test/fakes/device";
 import { SUBJECT_IDS } from "@/types/subject";
 
-import { createUser, openReadyStore, type Measure } from "./historyUsage";
+import { createUser, type Measure } from "./historyUsage";
+import { openReadyStore } from "./storeDriver";
 
 /** Makes the domain calls of the components in app/home/. */
 function computeHomeValues(store: Store): unknown[] {
@@ -35,7 +36,7 @@ function computeProgressValues(store: Store, device: Device): unknown[] {
 }
 
 async function launchToHome(device: Device): Promise<Store> {
-  const store = await openReadyStore(device);
+  const store = await openReadyStore(device.services);
   computeHomeValues(store);
   await Promise.all([store.actions.syncShield(), store.actions.refreshEntitlement()]);
   return store;

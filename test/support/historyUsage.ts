@@ -1,20 +1,20 @@
 import { getSubjectLessons } from "@/content/catalog";
-import { findItem, findItems, getLesson } from "@/content/loadLevel";
+import { findItems, getLesson } from "@/content/loadLevel";
 import { DAY_MS, MINUTE_MS } from "@/domain/time";
-import { openStore, type Store } from "@/store/openStore";
+import type { Store } from "@/store/openStore";
 import type { Device } from "@/test/fakes/device";
 import { createFakeRandom } from "@/test/fakes/random.fake";
 import type { TestLength } from "@/types/earnTest";
-import type { Item } from "@/types/item";
 import { LEVELS, SUBJECT_IDS } from "@/types/subject";
-import type { Submission } from "@/types/submission";
+
+import { createSubmission } from "./storeDriver";
 
 /** A round is one test and one unlock. */
 export const ROUNDS_PER_DAY = 10;
 
 const MISS_RATE = 0.2;
 const EARLY_END_RATE = 0.3;
-const TEST_LENGTHS: TestLength[] = [5, 5, 5, 10, 15];
+const WEIGHTED_TEST_LENGTHS: TestLength[] = [5, 5, 5, 10, 15];
 const MAX_UNLOCK_MINUTES = 15;
 const LESSONS = SUBJECT_IDS.flatMap(getSubjectLessons);
 
@@ -30,18 +30,6 @@ export type Operation = (typeof OPERATIONS)[number];
 /** Wraps each operation, to time it or to count its bytes. */
 export type Measure = <Result>(operation: Operation, run: () => Promise<Result>) => Promise<Result>;
 
-export async function openReadyStore(device: Device): Promise<Store> {
-  const result = await openStore(device.services);
-  if (result.status !== "ready") throw new Error(`openStore gave "${result.status}".`);
-  return result.store;
-}
-
-/** Returns the first unanswered question of the active test, if there is one. */
-export function findCurrentItem(store: Store): Item | undefined {
-  const test = store.getState().document.activeTest;
-  return test ? findItem(test.questionIds[test.answers.length] ?? "") : undefined;
-}
-
 /** A simulated user of `device`. Every instance makes the same sequence of choices. */
 export function createUser(device: Device, measure: Measure = (_operation, run) => run()) {
   const { clock } = device.services;
@@ -49,22 +37,17 @@ export function createUser(device: Device, measure: Measure = (_operation, run) 
   const pickElement = <T>(values: readonly T[]) => values[Math.floor(nextFloat() * values.length)]!;
   const drawIsCorrect = () => nextFloat() >= MISS_RATE;
 
-  function createSubmission(item: Item): Submission {
-    const answer = item.type === "code" ? (item.expectedOutput ?? "") : item.answer;
-    return { given: answer, isFailed: !drawIsCorrect() };
-  }
-
   async function takeTest(store: Store): Promise<void> {
     const { startEarnTest, submitEarnAnswer } = store.actions;
     const choice = {
       subjectId: pickElement(SUBJECT_IDS),
       level: pickElement(LEVELS),
-      length: pickElement(TEST_LENGTHS),
+      length: pickElement(WEIGHTED_TEST_LENGTHS),
     };
     const { status } = await measure("Start a test", () => startEarnTest(choice));
-    if (status !== "started") throw new Error(`startEarnTest gave "${status}".`);
+    if (status !== "started") throw new Error(`startEarnTest returned "${status}".`);
     for (const item of findItems(store.getState().document.activeTest?.questionIds ?? [])) {
-      const submission = createSubmission(item);
+      const submission = { ...createSubmission(item, true), isFailed: !drawIsCorrect() };
       await measure("Submit an answer", () => submitEarnAnswer(item.id, submission));
     }
   }
@@ -74,7 +57,7 @@ export function createUser(device: Device, measure: Measure = (_operation, run) 
     const endsEarly = nextFloat() < EARLY_END_RATE;
     if (minutes === 0) return;
     const result = await measure("Unlock", () => actions.startUnlock({ kind: "all" }, minutes));
-    if (result !== "started") throw new Error(`startUnlock gave "${result}".`);
+    if (result !== "started") throw new Error(`startUnlock returned "${result}".`);
     clock.advance(minutes * MINUTE_MS * (endsEarly ? 0.5 : 1));
     await (endsEarly ? actions.endUnlockEarly() : actions.syncShield());
   }

@@ -11,7 +11,7 @@ import type { Device, DeviceState } from "@/test/fakes/device";
 import { LEVELS, SUBJECT_IDS } from "@/types/subject";
 
 import { createHistoryDevice, onboardPlusUser } from "./historyGenerator";
-import { findCurrentItem } from "./historyUsage";
+import { getCurrentItem } from "./storeDriver";
 
 /** An assumption: the encoding of a Screen Time token is not documented. */
 const TOKEN_LENGTH = 256;
@@ -65,7 +65,7 @@ async function fillDocument(store: Store, device: Device): Promise<void> {
     return document.archive.pageCount > 0 && isAtLastQuestion && splitsAtEnd;
   };
   while (!isFull()) {
-    const item = findCurrentItem(store);
+    const item = getCurrentItem(store);
     if (item) await store.actions.submitEarnAnswer(item.id, { given: LONGEST_ANSWER });
     else await store.actions.startEarnTest(LARGEST_TEST);
   }

@@ -17,18 +17,23 @@ export function selectApps(...appTokens: string[]): TokenSelection {
 }
 
 /** Returns a device in UTC whose clocks move only through `services.clock`. */
-export function createTestDevice(state = createDeviceState()): Device {
+export function createTestDevice(state = createDeviceState(), hostMs = START_MS): Device {
   state.clock.utcOffsetMinutes ??= 0;
-  return createDevice(state, { readHostMs: () => START_MS });
+  return createDevice(state, { readHostMs: () => hostMs });
+}
+
+export async function openReadyStore(services: StoreServices): Promise<Store> {
+  const result = await openStore(services);
+  if (result.status !== "ready") throw new Error(`openStore returned "${result.status}".`);
+  return result.store;
 }
 
 /** Opens the store and syncs it once, as a launch does. */
 export async function launchStore(services: StoreServices): Promise<Store> {
-  const result = await openStore(services);
-  if (result.status !== "ready") throw new Error(`openStore returned "${result.status}".`);
-  await result.store.actions.syncShield();
-  await result.store.actions.refreshEntitlement();
-  return result.store;
+  const store = await openReadyStore(services);
+  await store.actions.syncShield();
+  await store.actions.refreshEntitlement();
+  return store;
 }
 
 /** Grants authorization and restricts the apps "clips" and "chatter". */
@@ -38,6 +43,7 @@ export async function completeOnboarding({ actions }: Store): Promise<void> {
   await actions.saveRestrictions(selectApps("clips", "chatter"));
 }
 
+/** Returns the first unanswered question of the active test, if there is one. */
 export function getCurrentItem(store: Store): Item | undefined {
   const test = store.getState().document.activeTest;
   const itemId = test?.questionIds[test.answers.length];

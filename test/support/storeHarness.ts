@@ -1,6 +1,5 @@
 import { MINUTE_MS } from "@/domain/time";
 import { ServiceError } from "@/services/serviceError";
-import { createDeviceState } from "@/test/fakes/device";
 
 import { completeOnboarding, createTestDevice, earnUntil, launchStore } from "./storeDriver";
 
@@ -14,7 +13,7 @@ export const CLIPS = { kind: "app", token: "clips" };
 export async function setUpStore({ balance = 0, isPlus = false } = {}) {
   jest.useFakeTimers();
   jest.clearAllTimers();
-  const device = createTestDevice(createDeviceState());
+  const device = createTestDevice();
   const { services } = device;
   let store = await launchStore(services);
   await completeOnboarding(store);
@@ -49,7 +48,7 @@ export async function setUpStore({ balance = 0, isPlus = false } = {}) {
 }
 
 export function failNextCall(service, methodName, code = "unknown") {
-  const error = new ServiceError(code, `${methodName} was failed by the test.`);
+  const error = new ServiceError(code, `Injected failure of ${methodName}.`);
   jest.spyOn(service, methodName).mockRejectedValueOnce(error);
 }
 

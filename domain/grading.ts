@@ -11,8 +11,6 @@ import {
   removeAccents,
 } from "./normalization";
 
-export { normalizeOutput };
-
 export const MAX_TYPED_ANSWER_LENGTH = 200;
 
 export interface Grade {

@@ -1,6 +1,6 @@
 import type { DueCount, ReviewEntry } from "@/types/review";
 
-export const MAX_REVIEW_LENGTH = 10;
+const MAX_REVIEW_LENGTH = 10;
 
 /** The wait after the first, second, third and fourth right answer. The fifth retires the item. */
 const INTERVAL_DAYS = [1, 3, 7, 21];

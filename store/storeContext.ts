@@ -47,7 +47,7 @@ export interface LaunchState {
   interruptedTestId: string | null;
   /** True once a native call has failed as unauthorized, since the status itself can be stale. */
   wasRejectedAsUnauthorized: boolean;
-  /** Numbers the billing requests, so that a slow answer cannot replace a later one. */
+  /** Numbers the billing requests, so that a slow response cannot replace a later one. */
   billingRequestCount: number;
   appliedBillingRequest: number;
 }

@@ -15,7 +15,7 @@ export interface Entitlement {
 export interface Offer {
   id: string;
   period: BillingPeriod;
-  /** The localized price, as the store formats it. */
+  /** The localized price, as the App Store formats it. */
   priceText: string;
   /** The price in the storefront's currency, used only to compare offers. */
   price: number;
@@ -24,6 +24,6 @@ export interface Offer {
 }
 
 export interface CachedEntitlement extends Entitlement {
-  /** The latest wall-clock time seen since the store last answered. */
+  /** The latest wall-clock time seen since the App Store's latest response. */
   latestSeenAt: string;
 }

@@ -21,13 +21,13 @@ export function runInWorker(
     let hasStarted = false;
     let isOutputGraded = !request.testHarnessSource;
 
-    function finish(finalResult: RunResult): void {
+    function finishRun(finalResult: RunResult): void {
       port.onmessage = null;
       resolve(finalResult);
     }
 
-    function fail(message: string): void {
-      finish(withSandboxError(result, hasStarted ? "crash" : "unavailable", message));
+    function failRun(message: string): void {
+      finishRun(withSandboxError(result, hasStarted ? "crash" : "unavailable", message));
     }
 
     function appendOutput(text: string): void {
@@ -36,7 +36,7 @@ export function runInWorker(
       result[isOutputGraded ? "output" : "outputBeforeHarness"] += text.slice(0, remainingLength);
       if (text.length <= remainingLength) return listener.onProgress?.(result);
       const message = `The output exceeded ${MAX_OUTPUT_LENGTH} characters.`;
-      finish(withSandboxError(result, "outputLimit", message));
+      finishRun(withSandboxError(result, "outputLimit", message));
     }
 
     port.onmessage = ({ data }: MessageEvent<WorkerMessage>) => {
@@ -55,15 +55,15 @@ export function runInWorker(
         case "programError": {
           const message = data.message.slice(0, MAX_ERROR_MESSAGE_LENGTH);
           const line = Number.isInteger(data.line) ? data.line : null;
-          return finish({ ...result, error: { kind: "program", message, line } });
+          return finishRun({ ...result, error: { kind: "program", message, line } });
         }
         case "finished":
-          return finish(result);
+          return finishRun(result);
         case "failed":
-          return fail(data.message);
+          return failRun(data.message);
       }
     };
-    worker.onerror = (event) => fail(event.message);
+    worker.onerror = (event) => failRun(event.message);
     port.postMessage(request);
   });
 }

@@ -31,7 +31,7 @@ function createReporter(send: SendMessage): RunReporter {
 export function serveInterpreter<Assets>(
   loadInterpreter: (assets: Assets) => Interpreter | Promise<Interpreter>,
 ): void {
-  async function start({ data: assets, ports: [port] }: MessageEvent<Assets>) {
+  async function startInterpreter({ data: assets, ports: [port] }: MessageEvent<Assets>) {
     if (!port) throw new Error("The first message to a worker must transfer a MessagePort.");
     const send: SendMessage = port.postMessage.bind(port);
     const reportFailure = (error: unknown) => send({ type: "failed", message: `${error}` });
@@ -59,5 +59,5 @@ export function serveInterpreter<Assets>(
       reportFailure(error);
     }
   }
-  addEventListener("message", start, { once: true });
+  addEventListener("message", startInterpreter, { once: true });
 }

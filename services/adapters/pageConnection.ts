@@ -40,7 +40,7 @@ export function createPageConnection(id: number, onIdleTermination: () => void):
   let postToPage: ((data: string) => void) | null = null;
   let pendingRun: PendingRun | null = null;
 
-  function send(message: HostMessage): void {
+  function sendToPage(message: HostMessage): void {
     const data = JSON.stringify(message);
     if (postToPage) postToPage(data);
     else unsentMessages.push(data);
@@ -68,7 +68,7 @@ export function createPageConnection(id: number, onIdleTermination: () => void):
 
   return {
     id,
-    prepare: (runtime) => send({ type: "prepare", runtime }),
+    prepare: (runtime) => sendToPage({ type: "prepare", runtime }),
 
     run: (request) =>
       new Promise((resolve) => {
@@ -77,7 +77,7 @@ export function createPageConnection(id: number, onIdleTermination: () => void):
           STARTUP_TIMEOUT_MS,
         );
         pendingRun = { hasStarted: false, progress: EMPTY_RESULT, timer, resolve };
-        send({ type: "run", request });
+        sendToPage({ type: "run", request });
       }),
 
     receiveMessage(data, reply) {

@@ -34,7 +34,7 @@ function cacheEntitlement(context: StoreContext, entitlement: CachedEntitlement)
   });
 }
 
-async function applyStoreAnswer(
+async function applyBillingResponse(
   context: StoreContext,
   entitlement: Entitlement,
   requestNumber: number,
@@ -50,23 +50,23 @@ function takeRequestNumber({ launch }: StoreContext): number {
   return launch.billingRequestCount;
 }
 
-/** An unreadable cache counts as none, since the next refresh restores it from the store. */
+/** An unreadable cache counts as none, since the next refresh restores it from StoreKit. */
 export async function loadEntitlement(context: StoreContext): Promise<void> {
   const result = await readJson(context.services.storage, ENTITLEMENT_KEY, isCachedEntitlement);
   if (result.status === "valid") publishEntitlement(context, result.value);
 }
 
-/** Online, the store's answer replaces the cache. Offline or on an error, the cache holds. */
+/** Online, StoreKit's response replaces the cache. Offline or on an error, the cache holds. */
 export async function refreshEntitlement(context: StoreContext): Promise<void> {
   const { billing, network } = context.services;
   const requestNumber = takeRequestNumber(context);
   const isOnline = await network.isOnline().catch(() => false);
-  const answer = await billing.getEntitlement().catch(() => null);
+  const response = await billing.getEntitlement().catch(() => null);
   const cache = context.getState().entitlement;
 
   // Offline, StoreKit answers from its own cache, which is trusted only if there is no other.
-  if (answer && (isOnline || !cache)) {
-    await applyStoreAnswer(context, answer, requestNumber);
+  if (response && (isOnline || !cache)) {
+    await applyBillingResponse(context, response, requestNumber);
   } else if (cache) {
     await cacheEntitlement(context, cache);
   }
@@ -74,12 +74,12 @@ export async function refreshEntitlement(context: StoreContext): Promise<void> {
 
 export async function purchasePlan(context: StoreContext, offerId: string): Promise<void> {
   const entitlement = await context.services.billing.purchase(offerId);
-  await applyStoreAnswer(context, entitlement, takeRequestNumber(context));
+  await applyBillingResponse(context, entitlement, takeRequestNumber(context));
 }
 
 /** Resolves to false if there is nothing to restore. */
 export async function restorePlan(context: StoreContext): Promise<boolean> {
   const entitlement = await context.services.billing.restore();
-  if (entitlement) await applyStoreAnswer(context, entitlement, takeRequestNumber(context));
+  if (entitlement) await applyBillingResponse(context, entitlement, takeRequestNumber(context));
   return entitlement !== null;
 }

@@ -1,4 +1,5 @@
-import { normalizeOutput, gradeAnswer } from "@/domain/grading";
+import { gradeAnswer } from "@/domain/grading";
+import { normalizeOutput } from "@/domain/normalization";
 import { BLANK, type Item } from "@/types/item";
 import type { Lesson } from "@/types/lesson";
 import type { RunResult } from "@/types/runResult";

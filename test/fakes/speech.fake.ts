@@ -19,7 +19,7 @@ export function createSpeechState(): SpeechState {
 export function createFakeSpeech(state: SpeechState): Speech {
   let endRecording: ((isCancelled: boolean) => void) | null = null;
 
-  function record(onLevel: (level: number) => void): Promise<boolean> {
+  function simulateRecording(onLevel: (level: number) => void): Promise<boolean> {
     return new Promise((resolve) => {
       let elapsedMs = 0;
       const interval = setInterval(() => {
@@ -43,7 +43,7 @@ export function createFakeSpeech(state: SpeechState): Speech {
       if (!state.supportsOnDevice && !allowsNetwork) {
         throw new ServiceError("networkConsentRequired", `"${locale}" needs the network.`);
       }
-      const isCancelled = await record(onLevel);
+      const isCancelled = await simulateRecording(onLevel);
       if (isCancelled)
         throw new ServiceError("recordingInterrupted", "The recording was cancelled.");
       onRecordingEnd();

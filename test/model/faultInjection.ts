@@ -31,7 +31,7 @@ const ASYNC_SERVICES = [
 type ServiceName = (typeof ASYNC_SERVICES)[number];
 type Method = (...args: unknown[]) => Promise<unknown>;
 
-/** Decides which calls of one step are hit. */
+/** Selects the calls of one step to which `fault` applies. */
 export function createFaultTrigger(fault: Fault | null) {
   let callCount = 0;
   let failedService: ServiceName | null = null;
@@ -78,7 +78,10 @@ export function injectFaults(services: StoreServices, hooks: ProcessHooks): Stor
         if (mode === "killAfter" || isKilled) return kill();
         if (mode === null) return result;
       }
-      throw new ServiceError(isStorage ? "storageFailed" : "unknown", `${callName} was failed.`);
+      throw new ServiceError(
+        isStorage ? "storageFailed" : "unknown",
+        `Injected failure of ${callName}.`,
+      );
     };
   }
 

@@ -9,8 +9,8 @@ import type { StoredHistory } from "./storedHistory";
 const MAX_BALANCE = 600;
 const MINUTES_PER_ANSWER = { foundation: 1, applied: 2, advanced: 3 };
 
-/** A ledger entry with the room that the cap left for it. */
-type IndexedEntry = { minutes: number; roomMinutes: number };
+/** A ledger entry with the most minutes that `MAX_BALANCE` allowed it to credit. */
+type IndexedEntry = { minutes: number; creditableMinutes: number };
 type LedgerIndex = Record<LedgerEntry["type"], Map<string, IndexedEntry>>;
 
 /** Checks that the balance is the sum of the ledger, and that no record has two equal entries. */
@@ -19,7 +19,7 @@ function indexLedger({ document, ledger }: StoredHistory): LedgerIndex {
   let sum = 0;
   for (const { type, refId, minutes } of ledger) {
     if (index[type].has(refId)) assert.fail(`${refId} has two "${type}" entries.`);
-    index[type].set(refId, { minutes, roomMinutes: MAX_BALANCE - sum });
+    index[type].set(refId, { minutes, creditableMinutes: MAX_BALANCE - sum });
     sum += minutes;
     if (sum < 0 || sum > MAX_BALANCE) assert.fail(`The ledger sums to ${sum} at ${refId}.`);
   }
@@ -60,17 +60,19 @@ function checkTestCredits({ document, tests }: StoredHistory, index: LedgerIndex
 
   for (const [testId, { savedItemIds, submittedItemIds }] of model.tests) {
     const test = testId === activeTest?.id ? activeTest : tests.find(({ id }) => id === testId);
-    const correctIds = (test?.answers ?? []).filter((a) => a.correct).map((a) => a.itemId);
+    const correctIds = (test?.answers ?? [])
+      .filter(({ correct }) => correct)
+      .map(({ itemId }) => itemId);
     const isComplete = [...savedItemIds].every((itemId) => correctIds.includes(itemId));
     assert.ok(isComplete, `${testId} lost a saved correct answer.`);
-    const isGenuine = correctIds.every((itemId) => submittedItemIds.has(itemId));
-    assert.ok(isGenuine, `${testId} has a correct answer that was never submitted.`);
+    const wereAllSubmitted = correctIds.every((itemId) => submittedItemIds.has(itemId));
+    assert.ok(wereAllSubmitted, `${testId} has a correct answer that was never submitted.`);
     if (!test || test === activeTest) continue;
 
     const credit = index.earn.get(testId);
     assert.ok(credit, `${testId} was not credited.`);
     const earnedMinutes = correctIds.length * MINUTES_PER_ANSWER[test.level];
-    const expectedMinutes = Math.min(earnedMinutes, credit.roomMinutes);
+    const expectedMinutes = Math.min(earnedMinutes, credit.creditableMinutes);
     assert.equal(credit.minutes, expectedMinutes, `${testId} has the wrong credit.`);
     if (credit.minutes < earnedMinutes) model.labels.add("credit cut by the cap");
   }
@@ -114,7 +116,9 @@ function checkRefunds(
     assert.ok(refundMinutes <= unusedMinutes, message);
     if (refundMinutes === unusedMinutes || unlock?.wasClockShifted) continue;
 
-    const wasCapped = refund ? refund.minutes === refund.roomMinutes : hasReachedCap(history, id);
+    const wasCapped = refund
+      ? refund.minutes === refund.creditableMinutes
+      : hasReachedCap(history, id);
     assert.ok(wasCapped, message);
     model.labels.add("refund cut by the cap");
   }

@@ -22,6 +22,7 @@ import { createHaptics } from "@/services/adapters/haptics";
 import { createNetwork } from "@/services/adapters/network";
 import { createNotifications } from "@/services/adapters/notifications";
 import { createRandom } from "@/services/adapters/random";
+import { createScreenReader } from "@/services/adapters/screenReader";
 import { createScreenTime } from "@/services/adapters/screenTime";
 import { createSpeech } from "@/services/adapters/speech";
 import { StackContainer } from "@/services/adapters/StackContainer";
@@ -42,6 +43,7 @@ const services: Services = {
   network: createNetwork(),
   notifications: createNotifications(notificationsModule),
   random: createRandom(),
+  screenReader: createScreenReader(),
   screenTime: createScreenTime(screenTimeModule),
   speech: createSpeech(speechModule, audioSession),
   storage: createStorage(),

@@ -1,9 +1,11 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+
+import { useServices } from "./useServices";
 
 /** Has VoiceOver say `text` when it appears or changes. */
 export function useAnnouncement(text: string | null): void {
+  const { screenReader } = useServices();
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (text) screenReader.announce(text);
+  }, [screenReader, text]);
 }

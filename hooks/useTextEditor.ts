@@ -29,6 +29,7 @@ interface TextEditorOptions {
 export function useTextEditor({ initialText, maxLength, onEdit }: TextEditorOptions) {
   const inputRef = useRef<TextInput>(null);
   const stateRef = useRef(createEditorState(initialText));
+  const replacedTextRef = useRef<string | undefined>(undefined);
   const [text, setText] = useState(initialText);
   // Set only after an edit that the input did not make itself, so that it keeps its own cursor.
   const [selection, setSelection] = useState<TextSelection>();
@@ -37,8 +38,10 @@ export function useTextEditor({ initialText, maxLength, onEdit }: TextEditorOpti
   /** `typedText` is what the input holds already, if the edit came from the keyboard. */
   const applyEdit = (edit: (state: EditorState) => EditorState, typedText?: string) => {
     const next = edit(stateRef.current);
-    setIsOverLimit(next.text.length > maxLength);
-    if (next.text.length > maxLength) return;
+    const isRefused = next.text.length > maxLength;
+    replacedTextRef.current = isRefused || next.text !== typedText ? typedText : undefined;
+    setIsOverLimit(isRefused);
+    if (isRefused) return;
     stateRef.current = next;
     setText(next.text);
     setSelection(next.text === typedText ? undefined : next.selection);
@@ -47,6 +50,8 @@ export function useTextEditor({ initialText, maxLength, onEdit }: TextEditorOpti
   };
 
   const onSelectionChange: TextInputProps["onSelectionChange"] = ({ nativeEvent }) => {
+    // iOS reports the cursor in the typed text even after an edit has replaced that text.
+    if ("text" in nativeEvent && nativeEvent.text === replacedTextRef.current) return;
     stateRef.current = { ...stateRef.current, selection: nativeEvent.selection };
     setSelection(undefined);
   };

@@ -7,6 +7,7 @@ import type { Haptics } from "./haptics";
 import type { Network } from "./network";
 import type { Notifications } from "./notifications";
 import type { Random } from "./random";
+import type { ScreenReader } from "./screenReader";
 import type { ScreenTime } from "./screenTime";
 import type { Speech } from "./speech";
 import type { Storage } from "./storage";
@@ -22,6 +23,7 @@ export interface Services {
   network: Network;
   notifications: Notifications;
   random: Random;
+  screenReader: ScreenReader;
   screenTime: ScreenTime;
   speech: Speech;
   storage: Storage;

@@ -1,4 +1,4 @@
-import { BLANK } from "@/types/item";
+import { BLANK, type Item } from "@/types/item";
 
 export interface MarkupSpan {
   type: "plain" | "code" | "bold" | "blank";
@@ -24,4 +24,14 @@ export function removeMarkup(markup: string): string {
   return parseMarkup(markup)
     .map((span) => (span.type === "blank" ? "blank" : span.text))
     .join("");
+}
+
+/** True if the item's options and answer are prose. Otherwise they are code, shown verbatim. */
+export function hasProseAnswers(item: Item): boolean {
+  return item.locale !== null || item.hasProseOptions === true;
+}
+
+/** Returns an option or the answer of `item` without markup. */
+export function getPlainAnswer(item: Item, text: string): string {
+  return hasProseAnswers(item) ? removeMarkup(text) : text;
 }

@@ -41,6 +41,7 @@ export function EarnResultScreen({ route }: RouteProps<"EarnResult">) {
   );
   const canUnlock = useUnlockBlocker() === null;
   const startTest = useStartTest("replace");
+  const [creditedBalance] = useState(balance);
   const [isUnlocking, setIsUnlocking] = useState(false);
   if (!test) return <Screen />;
 
@@ -90,7 +91,11 @@ export function EarnResultScreen({ route }: RouteProps<"EarnResult">) {
             value: `${correctCount} of ${test.answers.length}`,
             label: "Correct",
           },
-          { icon: "time", value: `${balance} min`, label: "New balance" },
+          {
+            icon: "time",
+            value: `${balance} min`,
+            label: balance === creditedBalance ? "New balance" : "Balance",
+          },
         ]}
       />
       <MissedQuestions answers={test.answers.filter((answer) => !answer.correct)} />

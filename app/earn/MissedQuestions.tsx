@@ -12,7 +12,7 @@ import { findItem } from "@/content/loadLevel";
 import { useColors } from "@/hooks/useTheme";
 import type { EarnAnswer } from "@/types/earnTest";
 import type { Item } from "@/types/item";
-import { removeMarkup } from "@/utils/markup";
+import { getPlainAnswer } from "@/utils/markup";
 
 import { ExplanationSheet } from "./ExplanationSheet";
 
@@ -24,8 +24,7 @@ interface Miss {
 function summarizeAnswer(item: Item): string {
   if (item.type === "code") return "See a solution";
   if (item.type === "speak") return "Hear it again";
-  const isProse = item.locale !== null || item.hasProseOptions;
-  return `The answer: ${isProse ? removeMarkup(item.answer) : item.answer.replace(/\n/g, " ⏎ ")}`;
+  return `The answer: ${getPlainAnswer(item, item.answer).replace(/\n/g, " ⏎ ")}`;
 }
 
 export function MissedQuestions({ answers }: { answers: EarnAnswer[] }) {

@@ -14,7 +14,7 @@ import { useColors } from "@/hooks/useTheme";
 import { useUnlockBlocker } from "@/hooks/useUnlockBlocker";
 import { formatCount } from "@/utils/formatting";
 
-const DIAL_SIZE = 104;
+const DIAL_SIZE = 96;
 
 function describeBalance(balance: number, earnedToday: number): string {
   if (balance === MAX_BALANCE) return "Your balance is full";

@@ -1,7 +1,7 @@
 import { Button, ButtonRow } from "@/components/ui/Button";
 import { HeroCard } from "@/components/ui/Card";
 import { Dial } from "@/components/ui/Dial";
-import { SplitLine } from "@/components/ui/Section";
+import { SplitLine } from "@/components/ui/SplitLine";
 import { Text } from "@/components/ui/Text";
 import { getCreditableMinutes } from "@/domain/ledger";
 import { getRefundMinutes } from "@/domain/unlockTime";

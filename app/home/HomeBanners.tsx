@@ -1,4 +1,5 @@
 import { Banner } from "@/components/ui/Banner";
+import { findPlanRefusal, getActiveSelection } from "@/domain/restrictions";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useOpenSettings } from "@/hooks/useOpenSettings";
 import { useStoreActions, useStoreState } from "@/hooks/useStore";
@@ -13,6 +14,11 @@ export function HomeBanners() {
   const isRevoked = useStoreState((state) => state.authorization === "denied");
   const areTokensValid = useStoreState((state) => state.document.restrictions.isActive);
   const hasDamagedProgress = useStoreState((state) => state.hasDamagedProgress);
+  const isOverFreeLimit = useStoreState(
+    (state) =>
+      state.entitlement !== null &&
+      findPlanRefusal(getActiveSelection(state.document.restrictions), state.plan) !== null,
+  );
   const openSettings = useOpenSettings();
   const openPicker = () => navigation.navigate("Restrictions", { opensPicker: true });
 
@@ -40,6 +46,15 @@ export function HomeBanners() {
         />
       )}
       <SyncFailureBanner />
+      {isOverFreeLimit && (
+        <Banner
+          tone="plus"
+          icon="sparkles"
+          title="Plus has ended"
+          message="Everything stays locked, but your list is longer than Free covers."
+          actions={[{ label: "See the list", onPress: () => navigation.navigate("Restrictions") }]}
+        />
+      )}
       {hasDamagedProgress && (
         <Banner
           title="Some progress couldn’t be read"

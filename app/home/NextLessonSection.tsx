@@ -10,11 +10,14 @@ import { findNextLesson, findProgress } from "@/domain/lessonProgress";
 import { useStoreState } from "@/hooks/useStore";
 
 import { useAppNavigation } from "../navigation/routes";
+import { ReviewRow } from "../progress/ReviewRow";
+import { useReviewSummary } from "../progress/reviewSummary";
 
 export function NextLessonSection() {
   const navigation = useAppNavigation();
   const records = useStoreState((state) => state.lessonProgress);
   const earnSubjectId = useStoreState((state) => state.document.settings.earnChoice.subjectId);
+  const reviewSummary = useReviewSummary();
   const latestRecord = records.at(-1);
   const subjectId =
     (latestRecord && findLessonSummary(latestRecord.lessonId)?.subjectId) ?? earnSubjectId;
@@ -51,6 +54,7 @@ export function NextLessonSection() {
         >
           {completedCount > 0 && <ProgressBar fraction={completedCount / ITEMS_PER_LESSON} />}
         </Row>
+        {reviewSummary.dueCount > 0 && <ReviewRow summary={reviewSummary} />}
       </RowGroup>
     </Section>
   );

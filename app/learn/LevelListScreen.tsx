@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/Icon";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Row, RowGroup } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
-import { SplitLine } from "@/components/ui/Section";
+import { SplitLine } from "@/components/ui/SplitLine";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { LEVEL_NAMES } from "@/constants/labels";

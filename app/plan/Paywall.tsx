@@ -84,7 +84,8 @@ export function Paywall() {
       <PlanHero title={"Learn deeper.\nEarn faster."} />
       {offers === "loading" && (
         <ActivityIndicator
-          aria-label="Loading prices"
+          accessible
+          accessibilityLabel="Loading prices"
           size="large"
           color={accent}
           style={styles.spinner}

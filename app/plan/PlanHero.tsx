@@ -21,7 +21,7 @@ export function PlanHero({ title }: { title: string }) {
         <Text variant="title" color={onHero} role="heading" style={styles.text}>
           {title}
         </Text>
-        <Dial size={84} fraction={1} isOnHero>
+        <Dial size={76} fraction={1} isOnHero>
           <Text variant="prompt" color={onHero} allowFontScaling={false}>
             3×
           </Text>

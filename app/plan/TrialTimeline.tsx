@@ -52,6 +52,7 @@ export function TrialTimeline({ trialDays }: { trialDays: number }) {
       </View>
       {!hasReminder && canEnableReminder && (
         <Button
+          style={styles.reminder}
           variant="link"
           label="Remind me before I’m charged"
           onPress={() => setNotificationsEnabled(true)}
@@ -63,6 +64,7 @@ export function TrialTimeline({ trialDays }: { trialDays: number }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
+  reminder: { marginBottom: -SPACING.md },
   steps: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.sm },
   step: { flexGrow: 1, minWidth: "33%", alignItems: "center" },
   date: { marginTop: SPACING.xs },

@@ -2,7 +2,6 @@ import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SubjectTile } from "@/components/SubjectTile";
-import { IconTile } from "@/components/ui/IconTile";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Row, RowGroup } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
@@ -18,9 +17,9 @@ import { useStreakLength } from "@/hooks/useStreakLength";
 import type { AnswerCount } from "@/types/statistics";
 import { SUBJECT_IDS } from "@/types/subject";
 
-import { describeReviews, useReviewSummary } from "./reviewSummary";
+import { ReviewRow } from "./ReviewRow";
+import { useReviewSummary } from "./reviewSummary";
 import { WeekChart } from "./WeekChart";
-import { useAppNavigation } from "../navigation/routes";
 
 function AccuracyRow({ count }: { count: AnswerCount }) {
   return (
@@ -38,7 +37,6 @@ function AccuracyRow({ count }: { count: AnswerCount }) {
 }
 
 export function ProgressOverview() {
-  const navigation = useAppNavigation();
   const statistics = useStoreState((state) => state.document.statistics);
   const lessonProgress = useStoreState((state) => state.lessonProgress);
   const streakLength = useStreakLength();
@@ -68,14 +66,7 @@ export function ProgressOverview() {
       />
       <WeekChart />
       <RowGroup>
-        <Row
-          title="Review"
-          subtitle={describeReviews(reviewSummary)}
-          leading={
-            <IconTile icon="repeat" tone={reviewSummary.dueCount > 0 ? "warning" : "neutral"} />
-          }
-          onPress={() => navigation.navigate("Review")}
-        />
+        <ReviewRow summary={reviewSummary} />
       </RowGroup>
       {showsAccuracy && (
         <Section title="Accuracy">

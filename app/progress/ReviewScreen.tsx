@@ -51,6 +51,7 @@ export function ReviewScreen() {
         items={items}
         totalCount={items.length}
         closeLabel="Close review"
+        showsSubject
         onFirstAnswer={recordReviewAnswer}
         onFinish={finishReview}
         onClose={navigation.goBack}

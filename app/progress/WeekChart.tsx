@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
-import { SplitLine } from "@/components/ui/Section";
+import { SplitLine } from "@/components/ui/SplitLine";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import { getWeekMinutes } from "@/domain/statistics";

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useStoreActions, useStoreState } from "@/hooks/useStore";
 import type { LedgerEntry } from "@/types/ledgerEntry";
 
-/** A ledger entry, or the place of an archive page that could not be read. */
+/** A ledger entry, or a placeholder for an archive page that could not be read. */
 export type HistoryRecord = LedgerEntry | { type: "missingPage"; id: string };
 
 /** Returns the ledger newest first. Archive pages are read one at a time, on request. */

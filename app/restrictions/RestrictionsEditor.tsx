@@ -1,10 +1,9 @@
-import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Confirmation } from "@/components/ui/Confirmation";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { LeaveConfirmation } from "@/components/ui/LeaveConfirmation";
 import { Footer, Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import {
@@ -28,11 +27,7 @@ import { RemovalConfirmation } from "./RemovalConfirmation";
 import { SyncFailureBanner } from "./SyncFailureBanner";
 import { useAppNavigation } from "../navigation/routes";
 
-type Step =
-  | { name: "editing" | "confirmingRemoval" | "askingForNotifications" | "saved" }
-  | { name: "confirmingDiscard"; action: NavigationAction };
-
-const EDITING: Step = { name: "editing" };
+type Step = "editing" | "confirmingRemoval" | "askingForNotifications" | "saved";
 
 export function RestrictionsEditor({
   header,
@@ -53,7 +48,7 @@ export function RestrictionsEditor({
   const restrictions = useStoreState((state) => state.document.restrictions);
   const saved = getActiveSelection(restrictions);
   const [draft, setDraft] = useState(saved);
-  const [step, setStep] = useState<Step>(EDITING);
+  const [step, setStep] = useState<Step>("editing");
 
   const droppedItems = subtractItems(saved, draft);
   const hasChanges = droppedItems.length + subtractItems(draft, saved).length > 0;
@@ -69,35 +64,30 @@ export function RestrictionsEditor({
   const reportRefusal = () => {
     haptics.play("wrong");
     showToast({ text: "Not saved. That’s more than you can lock.", tone: "danger" });
-    setStep(EDITING);
+    setStep("editing");
   };
 
   const saveDraft = async () => {
     const isFirstSave = countItems(saved) === 0 && countItems(draft) > 0;
     if ((await saveRestrictions(draft)) !== "saved") reportRefusal();
-    else
-      setStep({ name: isFirstSave && canAskForNotifications ? "askingForNotifications" : "saved" });
+    else setStep(isFirstSave && canAskForNotifications ? "askingForNotifications" : "saved");
   };
 
   const [requestSave] = useAsyncAction(async () => {
     if (refusal) reportRefusal();
-    else if (droppedItems.length > 0) setStep({ name: "confirmingRemoval" });
+    else if (droppedItems.length > 0) setStep("confirmingRemoval");
     else await saveDraft();
   });
 
   const keepDroppedItems = () => {
     setDraft(droppedItems.reduce(addItem, draft));
-    setStep(EDITING);
+    setStep("editing");
   };
 
   const openPickerIfAsked = useEffectEvent(() => opensPicker && openPicker());
   useEffect(() => void openPickerIfAsked(), []);
-  usePreventRemove(hasChanges, ({ data }) =>
-    setStep({ name: "confirmingDiscard", action: data.action }),
-  );
-  // After `usePreventRemove`, whose listener must see the saved draft before `goBack` runs.
   useEffect(() => {
-    if (step.name === "saved" && isSynced) navigation.goBack();
+    if (step === "saved" && isSynced) navigation.goBack();
   }, [step, isSynced, navigation]);
 
   return (
@@ -136,7 +126,7 @@ export function RestrictionsEditor({
       <Text variant="caption" isMuted isCentered>
         Unlatch can’t see your apps or what you do in them.
       </Text>
-      {step.name === "confirmingRemoval" && (
+      {step === "confirmingRemoval" && (
         <RemovalConfirmation
           items={droppedItems}
           hasDelay={!isDowngraded}
@@ -144,19 +134,14 @@ export function RestrictionsEditor({
           onRemove={saveDraft}
         />
       )}
-      {step.name === "askingForNotifications" && isSynced && (
-        <NotificationPrompt onDone={() => setStep({ name: "saved" })} />
+      {step === "askingForNotifications" && isSynced && (
+        <NotificationPrompt onDone={() => setStep("saved")} />
       )}
-      {step.name === "confirmingDiscard" && (
-        <Confirmation
-          title="Leave without saving?"
-          message="Your locks stay as they were."
-          cancelLabel="Keep editing"
-          confirmLabel="Discard changes"
-          onCancel={() => setStep(EDITING)}
-          onConfirm={() => navigation.dispatch(step.action)}
-        />
-      )}
+      <LeaveConfirmation
+        hasUnsavedChanges={hasChanges}
+        title="Leave without saving?"
+        message="Your locks stay as they were."
+      />
     </Screen>
   );
 }

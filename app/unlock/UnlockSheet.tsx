@@ -2,8 +2,9 @@ import { useState } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Section, SplitLine } from "@/components/ui/Section";
+import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
+import { SplitLine } from "@/components/ui/SplitLine";
 import { Text } from "@/components/ui/Text";
 import { UNLOCK_BLOCKER_REASONS } from "@/constants/labels";
 import { UNLOCK_DURATIONS } from "@/domain/unlockSession";
@@ -48,6 +49,10 @@ export function UnlockSheet({ onClose }: { onClose(): void }) {
       footer={
         <>
           {errorMessage && <Banner tone="danger" message={errorMessage} />}
+          {target.kind === "category" &&
+            restrictions.appTokens.length + restrictions.webDomainTokens.length > 0 && (
+              <Banner tone="neutral" message="Anything you also picked by itself stays locked." />
+            )}
           <SplitLine>
             <RelockTime minutes={minutes} />
             <Text variant="caption" isMuted>{`${balance - minutes} min left after this`}</Text>

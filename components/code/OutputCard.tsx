@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Card } from "../ui/Card";
-import { SplitLine } from "../ui/Section";
+import { SplitLine } from "../ui/SplitLine";
 import { Text } from "../ui/Text";
 
 const MAX_OUTPUT_HEIGHT = 200;

@@ -1,6 +1,7 @@
 import type { StyleProp, TextStyle } from "react-native";
 
 import type { Item } from "@/types/item";
+import { hasProseAnswers } from "@/utils/markup";
 
 import { RichText } from "../ui/RichText";
 import { Text } from "../ui/Text";
@@ -14,7 +15,7 @@ interface AnswerTextProps {
 
 /** Shows an answer as code or as prose, whichever the item uses. */
 export function AnswerText({ item, text, style }: AnswerTextProps) {
-  const isCode = !item.locale && !item.hasProseOptions;
+  const isCode = !hasProseAnswers(item);
   if (item.options && !isCode) return <RichText variant="option" markup={text} style={style} />;
   return (
     <Text variant={isCode ? "code" : "option"} style={style}>

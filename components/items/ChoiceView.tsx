@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/theme";
 import { shuffle } from "@/domain/shuffle";
 import { useServices } from "@/hooks/useServices";
-import { removeMarkup } from "@/utils/markup";
+import { getPlainAnswer } from "@/utils/markup";
 
 import { AnswerText } from "./AnswerText";
 import { ItemLayout } from "./ItemLayout";
@@ -59,13 +59,13 @@ export function ChoiceView(view: ItemViewProps) {
               key={option}
               {...marks}
               aria-checked={isChosen}
-              aria-label={item.locale || item.hasProseOptions ? removeMarkup(option) : option}
+              aria-label={getPlainAnswer(item, option)}
               disabled={outcome !== null}
               onPress={() => selectOption(option)}
               style={styles.option}
             >
               <AnswerText item={item} text={option} style={styles.optionText} />
-              <SelectionMark {...marks} isUnchecked={!outcome} />
+              <SelectionMark {...marks} isUngraded={!outcome} />
             </SelectableCard>
           );
         })}

@@ -24,6 +24,7 @@ import { Button } from "../ui/Button";
 import { Confirmation } from "../ui/Confirmation";
 import { IconButton } from "../ui/IconButton";
 import { KeyRow } from "../ui/KeyRow";
+import { LeaveConfirmation } from "../ui/LeaveConfirmation";
 
 export function CodeView({ runtime, ...view }: ItemViewProps & { runtime: CodeRuntime }) {
   const { item, mode, outcome, onSubmit, onSkipType } = view;
@@ -124,6 +125,13 @@ export function CodeView({ runtime, ...view }: ItemViewProps & { runtime: CodeRu
       <DatasetTables tables={getItemTables(item)} />
       {mode === "earn" && !outcome && !isRunning && (
         <GiveUpButton variant="link" onSubmit={onSubmit} />
+      )}
+      {mode === "practice" && (
+        <LeaveConfirmation
+          hasUnsavedChanges={isEdited && !outcome?.isAnswerRevealed}
+          title="Leave this exercise?"
+          message="The code you’ve typed won’t be kept."
+        />
       )}
       {isConfirmingReset && (
         <Confirmation

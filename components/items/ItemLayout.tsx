@@ -1,5 +1,5 @@
-import { useEffect, type PropsWithChildren, type ReactNode, type RefObject } from "react";
-import { Animated, Keyboard, StyleSheet, type View } from "react-native";
+import { useEffect, useRef, type PropsWithChildren, type ReactNode, type RefObject } from "react";
+import { Animated, Keyboard, StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import { useServices } from "@/hooks/useServices";
@@ -27,9 +27,14 @@ export function ItemLayout({
   focusRef,
   children,
 }: PropsWithChildren<ItemLayoutProps>) {
-  const { haptics } = useServices();
+  const { haptics, screenReader } = useServices();
+  const captionRef = useRef<View>(null);
   const [translateX, springTo] = useSpring(0);
   const isCorrect = view.outcome?.isCorrect;
+
+  useEffect(() => {
+    if (captionRef.current) screenReader.moveFocus(captionRef.current);
+  }, [screenReader]);
 
   useEffect(() => {
     if (isCorrect === undefined) return;
@@ -45,9 +50,11 @@ export function ItemLayout({
       focusRef={focusRef}
     >
       <Animated.View style={[styles.content, { transform: [{ translateX }] }]}>
-        <Text variant="label" isMuted>
-          {view.caption ?? defaultCaption}
-        </Text>
+        <View ref={captionRef} accessible>
+          <Text variant="label" isMuted>
+            {view.caption ?? defaultCaption}
+          </Text>
+        </View>
         {children}
       </Animated.View>
     </Screen>

@@ -15,6 +15,7 @@ const MISSES_BEFORE_REVEAL = 3;
 interface PracticeItemProps {
   item: Item;
   header: ReactNode;
+  caption?: string;
   onFirstAnswer(isCorrect: boolean): Promise<void>;
   /** Called once, when the item is answered correctly or its answer is shown. */
   onComplete(): Promise<void>;
@@ -26,6 +27,7 @@ interface PracticeItemProps {
 export function PracticeItem({
   item,
   header,
+  caption,
   onFirstAnswer,
   onComplete,
   onContinue,
@@ -75,6 +77,7 @@ export function PracticeItem({
       item={item}
       mode="practice"
       header={header}
+      caption={caption}
       outcome={outcome}
       feedback={feedback}
       onSubmit={submit}

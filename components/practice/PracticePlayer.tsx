@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 
+import { SUBJECTS } from "@/content/subjects";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { usePreparedAudio } from "@/hooks/usePlayback";
 import { useSandbox } from "@/hooks/useSandbox";
@@ -13,6 +14,8 @@ export interface PracticeScore {
   answerCount: number;
   /** Items that were right at the first attempt. */
   correctCount: number;
+  /** True if the counts leave out the items of an earlier visit. */
+  isPartial: boolean;
 }
 
 interface PracticePlayerProps {
@@ -22,6 +25,8 @@ interface PracticePlayerProps {
   totalCount: number;
   closeLabel: string;
   headerAction?: ReactNode;
+  /** Names each item's subject, for a sequence that mixes them. */
+  showsSubject?: boolean;
   onFirstAnswer(item: Item, isCorrect: boolean): Promise<void>;
   /** Called for each item that is passed, revealed or skipped. */
   onCompleteItem?(item: Item): Promise<void>;
@@ -33,7 +38,11 @@ interface PracticePlayerProps {
 export function PracticePlayer(props: PracticePlayerProps) {
   const { totalCount, onCompleteItem } = props;
   const [queue, setQueue] = useState(props.items);
-  const [score, setScore] = useState<PracticeScore>({ answerCount: 0, correctCount: 0 });
+  const [score, setScore] = useState<PracticeScore>({
+    answerCount: 0,
+    correctCount: 0,
+    isPartial: props.items.length < totalCount,
+  });
   const [item, nextItem] = queue;
   useSandbox(queue);
   usePreparedAudio(nextItem);
@@ -57,6 +66,7 @@ export function PracticePlayer(props: PracticePlayerProps) {
   const recordFirstAnswer = async (isCorrect: boolean) => {
     await props.onFirstAnswer(item, isCorrect);
     setScore({
+      ...score,
       answerCount: score.answerCount + 1,
       correctCount: score.correctCount + (isCorrect ? 1 : 0),
     });
@@ -66,6 +76,7 @@ export function PracticePlayer(props: PracticePlayerProps) {
     <PracticeItem
       key={item.id}
       item={item}
+      caption={props.showsSubject ? SUBJECTS[item.subjectId].name : undefined}
       header={
         <ProgressHeader
           totalCount={totalCount}

@@ -46,7 +46,11 @@ export function PracticeSummary({
         </View>
         <StatTiles
           stats={[
-            { icon: "checkmark-done", value: scoreText, label: "Right first time" },
+            {
+              icon: "checkmark-done",
+              value: scoreText,
+              label: score.isPartial ? "Right this visit" : "Right first time",
+            },
             { icon: "flame", tone: "warning", value: String(streakLength), label: "Day streak" },
           ]}
         />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 
 import { IconButton } from "./IconButton";
-import { SplitLine } from "./Section";
+import { SplitLine } from "./SplitLine";
 import { Text } from "./Text";
 
 interface HeaderProps {

@@ -1,13 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { NavigationRouteContext, useScrollToTop } from "@react-navigation/native";
-import {
-  useContext,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-  type RefObject,
-} from "react";
+import { useContext, useRef, type PropsWithChildren, type ReactNode, type RefObject } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -18,6 +11,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "@/constants/theme";
+import { useOverflow } from "@/hooks/useOverflow";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 /** The home indicator's inset, which is 0 above a tab bar. */
@@ -64,15 +58,8 @@ export function Screen({ header, footer, focusRef, children }: PropsWithChildren
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const heightRef = useRef(0);
-  const contentHeightRef = useRef(0);
-  const [isScrollable, setIsScrollable] = useState(false);
+  const { isOverflowing, setHeight } = useOverflow();
   const isInNavigator = useContext(NavigationRouteContext) !== undefined;
-
-  const handleContentHeight = (contentHeight: number) => {
-    contentHeightRef.current = contentHeight;
-    // The content's bottom padding may be cut without hiding anything.
-    setIsScrollable(heightRef.current > 0 && contentHeight > heightRef.current + SPACING.lg);
-  };
 
   const scrollToFocus = (viewportHeight: number) => {
     if (!contentRef.current) return;
@@ -85,7 +72,7 @@ export function Screen({ header, footer, focusRef, children }: PropsWithChildren
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (layout.height < heightRef.current) scrollToFocus(layout.height);
     heightRef.current = layout.height;
-    handleContentHeight(contentHeightRef.current);
+    setHeight("viewport", layout.height);
   };
 
   return (
@@ -94,7 +81,7 @@ export function Screen({ header, footer, focusRef, children }: PropsWithChildren
         ref={scrollRef}
         tabIndex={0}
         onLayout={handleLayout}
-        onContentSizeChange={(_width, height) => handleContentHeight(height)}
+        onContentSizeChange={(_width, height) => setHeight("content", height)}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
         contentContainerStyle={styles.scrollContent}
@@ -106,7 +93,7 @@ export function Screen({ header, footer, focusRef, children }: PropsWithChildren
           {children}
         </View>
       </ScrollView>
-      {footer && isScrollable && <View style={styles.divider} />}
+      {footer && isOverflowing && <View style={styles.divider} />}
       {footer}
       {isInNavigator && <ScrollToTopOnTabPress scrollRef={scrollRef} />}
     </ScreenFrame>

@@ -3,12 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 
+import { SplitLine } from "./SplitLine";
 import { Text } from "./Text";
-
-/** Puts its first child at the start and its last at the end, on two lines if they do not fit. */
-export function SplitLine({ children }: PropsWithChildren) {
-  return <View style={styles.splitLine}>{children}</View>;
-}
 
 export function Section({
   title,
@@ -30,12 +26,4 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm, paddingTop: SPACING.xs },
-  splitLine: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.md,
-    rowGap: SPACING.xs,
-  },
 });

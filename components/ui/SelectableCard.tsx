@@ -32,18 +32,18 @@ export function SelectableCard({
   );
 }
 
-/** An answer that `isUnchecked` gets a dot, since a check mark would read as correct. */
+/** An answer that `isUngraded` gets a dot, since a check mark would read as correct. */
 export function SelectionMark({
   isSelected,
   isWrong,
-  isUnchecked,
-}: SelectionProps & { isUnchecked?: boolean }) {
+  isUngraded,
+}: SelectionProps & { isUngraded?: boolean }) {
   const colors = useColors();
   if (isWrong) return <Icon name="close-circle" color={colors.tones.danger.text} size={24} />;
   if (isSelected)
     return (
       <Icon
-        name={isUnchecked ? "radio-button-on" : "checkmark-circle"}
+        name={isUngraded ? "radio-button-on" : "checkmark-circle"}
         color={colors.accent}
         size={24}
       />

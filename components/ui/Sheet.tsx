@@ -5,6 +5,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-g
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, SPACING } from "@/constants/theme";
+import { useOverflow } from "@/hooks/useOverflow";
 import { useSpring } from "@/hooks/useSpring";
 import { createThemedStyles } from "@/hooks/useTheme";
 
@@ -13,6 +14,7 @@ import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 const HIDDEN_OFFSET = 700;
+const HEADER_HEIGHT = 64;
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 700;
 
@@ -28,6 +30,7 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const [offset, springTo] = useSpring(HIDDEN_OFFSET);
+  const { isOverflowing, setHeight } = useOverflow();
   const backdropOpacity = offset.interpolate({
     inputRange: [0, HIDDEN_OFFSET],
     outputRange: [1, 0],
@@ -41,6 +44,8 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
   const swipe = Gesture.Pan()
     .withTestId("sheetSwipe")
     .runOnJS(true)
+    // Content that scrolls keeps its own drags, so only the header then moves the sheet.
+    .hitSlop(isOverflowing ? { top: 0, height: HEADER_HEIGHT } : 0)
     .activeOffsetY(SPACING.sm)
     .onUpdate(({ translationY }) => offset.setValue(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
@@ -83,6 +88,8 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
             <ScrollView
               tabIndex={0}
               alwaysBounceVertical={false}
+              onLayout={({ nativeEvent }) => setHeight("viewport", nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setHeight("content", height)}
               contentContainerStyle={styles.content}
             >
               {children}
@@ -100,6 +107,8 @@ const useStyles = createThemedStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
   sheet: {
     flexShrink: 1,
+    borderTopWidth: 1,
+    borderColor: colors.border,
     borderTopLeftRadius: RADIUS.hero,
     borderTopRightRadius: RADIUS.hero,
     backgroundColor: colors.background,

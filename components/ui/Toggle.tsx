@@ -12,7 +12,8 @@ export function Toggle({ label, isOn, onChange }: ToggleProps) {
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
+      // Switch does not translate `aria-label` on iOS.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       trackColor={{ true: colors.accent, false: colors.borderStrong }}

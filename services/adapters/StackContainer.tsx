@@ -19,6 +19,8 @@ export function StackContainer({ screens }: { screens: StackScreen[] }) {
           stackPresentation="push"
           stackAnimation={screen.presentation === "modal" ? "slide_from_bottom" : "default"}
           gestureEnabled={screen.presentation === "push"}
+          // On iOS 26 a swipe anywhere would go back, also one that is meant to scroll code.
+          fullScreenSwipeEnabled={false}
           aria-hidden={!screen.isFocused}
           preventNativeDismiss={screen.preventsDismissal}
           onDismissed={({ nativeEvent }) => screen.onDismiss(nativeEvent.dismissCount)}

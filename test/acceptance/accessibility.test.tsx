@@ -42,6 +42,13 @@ describe("VoiceOver", () => {
     expect(getAnnouncements()).toEqual([`Not quite. ${removeMarkup(item.hint)}`]);
   });
 
+  test("moves its focus to each new question", async () => {
+    await launchOnboardedApp();
+    await startTest();
+    await answerQuestions(1);
+    expect(device.state.screenReader.focusMoveCount).toBe(2);
+  });
+
   test("announces the result", async () => {
     await showResultOfThreeMinutes();
     expect(getAnnouncements().at(-1)).toBe("3 minutes added");

@@ -1,8 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { device } from "@/test/support/appDevice";
 import { isCode, launchToLessonItem } from "@/test/support/appFlows";
-import { getButton, moveCursor, tapButton, typeText } from "@/test/support/appScreen";
+import { getButton, getHeading, moveCursor, tapButton, typeText } from "@/test/support/appScreen";
 
 const EDITOR = "Code editor";
 
@@ -39,6 +39,30 @@ test("a new line after a colon is indented", async () => {
   await moveCursor(EDITOR, 9);
   await typeText(EDITOR, "if ready:\n");
   expect(getEditor().props.value).toBe("if ready:\n    ");
+});
+
+test("the cursor that iOS reports for the text before an auto-indent is ignored", async () => {
+  await openEditor("if ready:");
+  await moveCursor(EDITOR, 9);
+  await typeText(EDITOR, "if ready:\n");
+  const nativeEvent = { text: "if ready:\n", selection: { start: 10, end: 10 } };
+  await fireEventAsync(getEditor(), "selectionChange", { nativeEvent });
+  await tapButton("Insert [");
+  expect(getEditor().props.value).toBe("if ready:\n    [");
+});
+
+test("closing a lesson with typed code asks first", async () => {
+  await openEditor("total = 1");
+  await tapButton("Close lesson");
+  await tapButton("Keep editing");
+  expect(getEditor().props.value).toBe("total = 1");
+});
+
+test("discarding the typed code closes the lesson", async () => {
+  await openEditor("total = 1");
+  await tapButton("Close lesson");
+  await tapButton("Discard changes");
+  expect(getHeading("Unlatch")).toBeOnTheScreen();
 });
 
 test("smart quotes and dashes become the characters that were pressed", async () => {

@@ -43,3 +43,13 @@ test("a partly trimmed set is saved without the 10 seconds", async () => {
   expect(getButton("Restrictions")).toHaveTextContent(/4 apps · 1 category/);
   expect(isAppShielded("beats")).toBe(false);
 });
+
+test("Home says that Plus has ended", () => {
+  expect(screen.getByText("Plus has ended")).toBeOnTheScreen();
+});
+
+test("unlocking a category warns that apps picked by themselves stay locked", async () => {
+  await tapButton("Unlock");
+  await tapRadio("Only category 1");
+  expect(screen.getByText(/also picked by itself stays locked/)).toBeOnTheScreen();
+});

@@ -105,3 +105,8 @@ test("a missed question that has left the course is dropped, and the others stay
   await openReview();
   expect(screen.getByText("1 of 1")).toBeOnTheScreen();
 });
+
+test("Home offers the questions that are due", async () => {
+  await launchWithMisses(2);
+  expect(getButton("Review")).toHaveTextContent(/2 questions are due/);
+});

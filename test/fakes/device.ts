@@ -8,6 +8,7 @@ import { createFakeHaptics, type HapticsState } from "./haptics.fake";
 import { createFakeNetwork } from "./network.fake";
 import { createFakeNotifications, createNotificationsState } from "./notifications.fake";
 import { createFakeRandom } from "./random.fake";
+import { createFakeScreenReader, createScreenReaderState } from "./screenReader.fake";
 import { createFakeScreenTime, createScreenTimeState } from "./screenTime.fake";
 import { createFakeSpeech, createSpeechState } from "./speech.fake";
 import { createFakeStorage, createStorageState } from "./storage.fake";
@@ -28,6 +29,7 @@ export function createDeviceState(seed = 20_270_110) {
     network: { isOnline: true },
     notifications: createNotificationsState(),
     random: { seed },
+    screenReader: createScreenReaderState(),
     screenTime: createScreenTimeState(),
     speech: createSpeechState(),
     storage: createStorageState(),
@@ -57,6 +59,7 @@ export function createDevice(
     network: createFakeNetwork(state.network),
     notifications: createFakeNotifications(state.notifications, clock),
     random: createFakeRandom(state.random),
+    screenReader: createFakeScreenReader(state.screenReader),
     screenTime: createFakeScreenTime(state.screenTime, clock),
     speech: createFakeSpeech(state.speech),
     storage: createFakeStorage(state.storage),

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { removeMarkup } from "@/utils/markup";
+import { getPlainAnswer } from "@/utils/markup";
 
 import {
   completeLessonUpTo,
@@ -28,7 +28,7 @@ export function getBalance(minutes) {
 
 /** Compares labels exactly, because options can differ in whitespace alone. */
 export function getOption(item, option) {
-  const label = item.locale || item.hasProseOptions ? removeMarkup(option) : option;
+  const label = getPlainAnswer(item, option);
   return screen.getAllByRole("radio").find(({ props }) => props.accessibilityLabel === label);
 }
 

@@ -1,7 +1,6 @@
 import { format } from "node:util";
 
 import { renderAsync, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { App } from "@/app/App";
@@ -37,7 +36,6 @@ for (const method of ["error", "warn"]) {
 
 beforeEach(() => {
   consoleMessages = [];
-  AccessibilityInfo.announceForAccessibility.mockClear();
 });
 
 afterEach(() => {

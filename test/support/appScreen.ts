@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { AccessibilityInfo, Modal } from "react-native";
+import { Modal } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { ScreenStackItem } from "react-native-screens";
 
@@ -65,7 +65,7 @@ export function getSheetBackdrop() {
 }
 
 export function getAnnouncements() {
-  return AccessibilityInfo.announceForAccessibility.mock.calls.map(([text]) => text);
+  return device.state.screenReader.announcements;
 }
 
 /** Each event is at a new point, so that two separate taps never count as a double tap. */

@@ -1,7 +1,7 @@
 import { findItem, loadLevel } from "@/content/loadLevel";
 import type { Item, ItemType } from "@/types/item";
 import { LEVELS, type SubjectId } from "@/types/subject";
-import { removeMarkup } from "@/utils/markup";
+import { getPlainAnswer } from "@/utils/markup";
 
 import type { AppDriver } from "./browserDriver";
 
@@ -51,7 +51,7 @@ export async function recordSpeech(app: AppDriver, transcript: string) {
 export async function enterAnswer(app: AppDriver, item: Item, isCorrect: boolean) {
   if (item.options) {
     const option = isCorrect ? item.answer : item.options.find((text) => text !== item.answer);
-    await app.selectRadio(item.locale || item.hasProseOptions ? removeMarkup(option) : option);
+    await app.selectRadio(getPlainAnswer(item, option));
   } else if (item.type === "code") {
     await getEditor(app).fill(isCorrect ? item.answer : WRONG_SOURCES[item.subjectId]);
   } else if (item.type === "speak") {

@@ -1,15 +1,15 @@
 import { getLesson, findItems, loadLevel } from "@/content/loadLevel";
-import { drawQuestionIds } from "@/domain/questionSelection";
 import { EMPTY_SELECTION } from "@/domain/restrictions";
-import { openStore, type Store } from "@/store/openStore";
-import { createDevice, createDeviceState, type Device } from "@/test/fakes/device";
-import { createFakeRandom } from "@/test/fakes/random.fake";
+import type { Store } from "@/store/openStore";
+import type { Device } from "@/test/fakes/device";
 import type { EarnChoice } from "@/types/earnTest";
 import type { Item } from "@/types/item";
 import type { TokenSelection } from "@/types/restrictionSet";
 
+import { findQuestionSeed } from "./questionSeed";
+import { createSubmission, createTestDevice, openReadyStore } from "./storeDriver";
+
 export const FIXED_TIME_MS = Date.parse("2027-03-11T09:41:00Z");
-const MAX_SEED = 200_000;
 const DEFAULT_CHOICE: EarnChoice = { subjectId: "python", level: "foundation", length: 5 };
 
 /** The real store on a fake device, in Node. */
@@ -18,11 +18,9 @@ export type SetupStep = (phone: Phone) => unknown;
 
 /** Runs `steps` on a fresh install, and returns the device's state. */
 export async function buildDeviceState(steps: SetupStep[]) {
-  const device = createDevice(createDeviceState(), { readHostMs: () => FIXED_TIME_MS });
-  device.state.clock.utcOffsetMinutes = 0;
-  const result = await openStore(device.services);
-  if (result.status !== "ready") throw new Error(`openStore returned "${result.status}".`);
-  for (const step of steps) await step({ ...device, ...result.store });
+  const device = createTestDevice(undefined, FIXED_TIME_MS);
+  const store = await openReadyStore(device.services);
+  for (const step of steps) await step({ ...device, ...store });
   device.services.screenTime.stopMonitor();
   return device.state;
 }
@@ -71,9 +69,8 @@ export function answerTest(results: boolean[], choice: Partial<EarnChoice> = {})
     await actions.startEarnTest({ ...DEFAULT_CHOICE, ...choice });
     const items = findItems(getState().document.activeTest.questionIds);
     for (const [index, isCorrect] of results.entries()) {
-      const { id, type, expectedOutput, answer } = items[index];
-      const given = type === "code" ? expectedOutput : answer;
-      await actions.submitEarnAnswer(id, { given, isFailed: !isCorrect });
+      const submission = { ...createSubmission(items[index], true), isFailed: !isCorrect };
+      await actions.submitEarnAnswer(items[index].id, submission);
     }
   };
 }
@@ -120,14 +117,11 @@ export function seedNextTest(
     const { tests, settings } = phone.getState().document;
     const { subjectId, level, length } = settings.earnChoice;
     const pool = loadLevel(subjectId, level).items;
-    for (let seed = 1; seed <= MAX_SEED; seed++) {
-      const source = { pool, previousTests: tests, ...createFakeRandom({ seed }) };
-      if (isMatch(findItems(drawQuestionIds(source, length, [])))) {
-        phone.state.random.seed = seed;
-        return;
-      }
-    }
-    throw new Error(`No seed up to ${MAX_SEED} draws a matching ${subjectId} ${level} test.`);
+    phone.state.random.seed = findQuestionSeed(
+      { pool, previousTests: tests },
+      length,
+      isMatch,
+    ).seed;
   };
 }
 

@@ -1,16 +1,14 @@
-import { StyleSheet, View } from "react-native";
-
 import type { StackScreen } from "@/services/systemViews";
 
+/** A covered screen keeps its size and its layout, as it does in the native stack. */
 export function BrowserStack({ screens }: { screens: StackScreen[] }) {
-  return screens.map(({ key, content, isFocused }) => (
-    <View key={key} aria-hidden={!isFocused} style={isFocused ? styles.focused : styles.covered}>
-      {content}
-    </View>
-  ));
+  return (
+    <div className="stack">
+      {screens.map(({ key, content, isFocused }) => (
+        <div key={key} aria-hidden={!isFocused}>
+          {content}
+        </div>
+      ))}
+    </div>
+  );
 }
-
-const styles = StyleSheet.create({
-  focused: { flex: 1 },
-  covered: { display: "none" },
-});

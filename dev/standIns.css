@@ -106,3 +106,19 @@
     color: #065f46;
   }
 }
+
+.stack {
+  position: relative;
+  flex: 1;
+
+  & > div {
+    position: absolute;
+    inset: 0;
+    display: flex;
+    flex-direction: column;
+  }
+
+  & > [aria-hidden="true"] {
+    content-visibility: hidden;
+  }
+}

@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 import { PROPERTY_OPTIONS } from "@/test/support/domainFixtures";
 import { MAX_SOURCE_LENGTH } from "@/types/runResult";
 
-import { highlightLines, markBlank } from "./highlighting";
+import { highlightLines, markBlank, splitSource } from "./highlighting";
 
 function joinSpans(lines) {
   return lines.map((spans) => spans.map(({ text }) => text).join("")).join("\n");
@@ -30,6 +30,15 @@ test.each([
     .flat()
     .filter(({ kind }) => kind !== "text");
   expect(spans.map(({ kind, text }) => `${kind} ${text}`)).toEqual(expected);
+});
+
+test.each([
+  ["python", "x = '''a\nb'''\nc", ["", "'''", ""]],
+  ["python", "# '''\nb", ["", ""]],
+  ["javascript", "`a\n\n", ["", "`", "`"]],
+  ["sql", "/* a */\n/* b\n*/", ["", "", "/*"]],
+])("the lines of %s %j start inside the delimiters %j", (runtime, source, expected) => {
+  expect(splitSource(source, runtime).map((line) => line.openDelimiter)).toEqual(expected);
 });
 
 describe.each(["python", "javascript", "sql"])("in %s", (runtime) => {

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { RADIUS, SPACING, TYPOGRAPHY } from "@/constants/theme";
 import { FontScaleContext } from "@/context/FontScaleContext";
 import { applyTypedCode, insertCode } from "@/domain/codeEditing";
-import { highlightLines } from "@/domain/highlighting";
+import { splitSource } from "@/domain/highlighting";
 import { createEditorState } from "@/domain/textEditing";
 import { useTextEditor, type TextEditorHandle } from "@/hooks/useTextEditor";
 import { createThemedStyles, useColors } from "@/hooks/useTheme";
@@ -57,7 +57,7 @@ export function CodeEditor({
     reset: () => applyEdit(() => createEditorState(starter)),
   }));
 
-  const lines = highlightLines(text, runtime);
+  const lines = splitSource(text, runtime);
   const digitCount = Math.max(2, String(lines.length).length);
   const gutterWidth =
     digitCount * CHARACTER_WIDTH * TYPOGRAPHY.code.fontSize * fontScale + SPACING.lg;
@@ -68,8 +68,8 @@ export function CodeEditor({
       <View style={styles.editor}>
         <View aria-hidden style={[styles.lines, isEditable && styles.editableLines]}>
           <EditorLines
-            source={text}
             lines={lines}
+            runtime={runtime}
             gutterWidth={gutterWidth}
             errorLine={errorLine}
           />

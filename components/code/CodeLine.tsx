@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { Text as NativeText, type StyleProp, type TextStyle } from "react-native";
 
 import type { SyntaxSpan } from "@/domain/highlighting";
@@ -11,16 +10,7 @@ interface CodeLineProps {
   style?: StyleProp<TextStyle>;
 }
 
-export function areSpansEqual(first: SyntaxSpan[], second: SyntaxSpan[]): boolean {
-  return (
-    first.length === second.length &&
-    first.every(
-      ({ kind, text }, index) => kind === second[index]?.kind && text === second[index].text,
-    )
-  );
-}
-
-function HighlightedLine({ spans, style }: CodeLineProps) {
+export function CodeLine({ spans, style }: CodeLineProps) {
   const { syntax, codeHighlight } = useColors();
   return (
     <Text variant="code" color={syntax.text} style={style}>
@@ -44,8 +34,3 @@ function HighlightedLine({ spans, style }: CodeLineProps) {
     </Text>
   );
 }
-
-export const CodeLine = memo(
-  HighlightedLine,
-  (previous, next) => previous.style === next.style && areSpansEqual(previous.spans, next.spans),
-);

@@ -1,21 +1,23 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
-import type { SyntaxSpan } from "@/domain/highlighting";
+import { highlightLine, type SourceLine } from "@/domain/highlighting";
 import { createThemedStyles, useColors } from "@/hooks/useTheme";
+import type { CodeRuntime } from "@/types/subject";
 
-import { areSpansEqual, CodeLine } from "./CodeLine";
+import { CodeLine } from "./CodeLine";
 import { Text } from "../ui/Text";
 
-interface LineProps {
-  spans: SyntaxSpan[];
+interface LineProps extends SourceLine {
+  runtime: CodeRuntime;
   lineNumber: number;
   gutterWidth: number;
   hasError: boolean;
 }
 
-function NumberedLine({ spans, lineNumber, gutterWidth, hasError }: LineProps) {
+const EditorLine = memo(function EditorLine(props: LineProps) {
+  const { text, openDelimiter, runtime, lineNumber, gutterWidth, hasError } = props;
   const { syntax } = useColors();
   const styles = useStyles();
   return (
@@ -27,48 +29,46 @@ function NumberedLine({ spans, lineNumber, gutterWidth, hasError }: LineProps) {
       >
         {lineNumber}
       </Text>
-      <CodeLine spans={spans} style={styles.lineText} />
+      <CodeLine spans={highlightLine({ text, openDelimiter }, runtime)} style={styles.lineText} />
     </View>
   );
-}
+});
 
-const EditorLine = memo(
-  NumberedLine,
-  (previous, next) =>
-    previous.lineNumber === next.lineNumber &&
-    previous.gutterWidth === next.gutterWidth &&
-    previous.hasError === next.hasError &&
-    areSpansEqual(previous.spans, next.spans),
-);
-
-/** Keys each line by its text, so that a line that only moves keeps its spans. */
-function createLineKeys(source: string): string[] {
+/** Keys each line by its text, so that a line that only moves is not highlighted again. */
+function createLineKeys(lines: SourceLine[]): string[] {
   const occurrenceCounts = new Map<string, number>();
-  return source.split("\n").map((line) => {
-    const count = (occurrenceCounts.get(line) ?? 0) + 1;
-    occurrenceCounts.set(line, count);
-    return `${count}:${line}`;
+  return lines.map(({ text }) => {
+    const count = (occurrenceCounts.get(text) ?? 0) + 1;
+    occurrenceCounts.set(text, count);
+    return `${count}:${text}`;
   });
 }
 
 interface EditorLinesProps {
-  source: string;
-  lines: SyntaxSpan[][];
+  lines: SourceLine[];
+  runtime: CodeRuntime;
   gutterWidth: number;
   errorLine: number | null;
 }
 
-export function EditorLines({ source, lines, gutterWidth, errorLine }: EditorLinesProps) {
-  const keys = createLineKeys(source);
-  return lines.map((spans, index) => (
-    <EditorLine
-      key={keys[index]}
-      spans={spans}
-      lineNumber={index + 1}
-      gutterWidth={gutterWidth}
-      hasError={index + 1 === errorLine}
-    />
-  ));
+export function EditorLines({ lines, runtime, gutterWidth, errorLine }: EditorLinesProps) {
+  const keys = createLineKeys(lines);
+  // A line break renumbers every later line. That is rendered after the edit has been shown.
+  const numberedKeys = useDeferredValue(keys);
+  const lineNumbers = new Map(numberedKeys.map((key, index) => [key, index + 1]));
+  return lines.map((line, index) => {
+    const key = keys[index] ?? "";
+    return (
+      <EditorLine
+        key={key}
+        {...line}
+        runtime={runtime}
+        lineNumber={lineNumbers.get(key) ?? index + 1}
+        gutterWidth={gutterWidth}
+        hasError={index + 1 === errorLine}
+      />
+    );
+  });
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -50,3 +50,11 @@ test("a smart quote in the middle of a line leaves the cursor after it", async (
   await editor.pressSequentially("“ok”");
   await expect(editor).toHaveValue('log("ok")');
 });
+
+test("a new first line renumbers the lines after it", async ({ app }) => {
+  const editor = await openEmptyEditor(app, "python");
+  await editor.pressSequentially("b\nc");
+  await editor.press("Control+Home");
+  await editor.pressSequentially("a\n");
+  await expect(editor.locator("xpath=../div")).toHaveText("1a2b3c");
+});

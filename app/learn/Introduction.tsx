@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CodeBlock } from "@/components/code/CodeBlock";
@@ -12,6 +11,7 @@ import { RowGroup } from "@/components/ui/Row";
 import { SPACING } from "@/constants/theme";
 import { getDataset } from "@/content/datasets";
 import { SUBJECTS } from "@/content/subjects";
+import { useDeferredItems } from "@/hooks/useDeferredItems";
 import type { IntroductionBlock, Lesson } from "@/types/lesson";
 import type { Subject } from "@/types/subject";
 
@@ -84,13 +84,9 @@ function Block({ block, subject }: { block: IntroductionBlock; subject: Subject 
 }
 
 export function Introduction({ lesson }: { lesson: Lesson }) {
-  // The blocks below the first screen render after it has been shown.
-  const blockCount = useDeferredValue(lesson.introduction.length, FIRST_SCREEN_BLOCK_COUNT);
-  return lesson.introduction
-    .slice(0, blockCount)
-    .map((block, index) => (
-      <Block key={index} block={block} subject={SUBJECTS[lesson.subjectId]} />
-    ));
+  return useDeferredItems(lesson.introduction, FIRST_SCREEN_BLOCK_COUNT).map((block, index) => (
+    <Block key={index} block={block} subject={SUBJECTS[lesson.subjectId]} />
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -2,9 +2,11 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useCountUp } from "@/hooks/useCountUp";
+import { useDeferredItems } from "@/hooks/useDeferredItems";
 import { useColors } from "@/hooks/useTheme";
 
 export const TICK_COUNT = 60;
+const TICK_INDEXES = Array.from({ length: TICK_COUNT }, (_, index) => index);
 
 interface DialProps {
   size: number;
@@ -43,7 +45,8 @@ function Ticks({
   const shownCount = useCountUp(litCount, fillsOnMount ? 0 : litCount);
   const litColor = isOnHero ? colors.heroTick : colors.accent;
   const trackColor = isOnHero ? colors.heroTrack : colors.border;
-  return Array.from({ length: TICK_COUNT }, (_, index) => (
+  // The ticks are as many views as the rest of a screen, so they follow it by a frame.
+  return useDeferredItems(TICK_INDEXES, 0).map((index) => (
     <Tick
       key={index}
       index={index}

@@ -1,11 +1,15 @@
 import { ScrollView } from "react-native";
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, type TextVariant } from "@/constants/theme";
+import { useDeferredItems } from "@/hooks/useDeferredItems";
 import { useServices } from "@/hooks/useServices";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+/** Fills the widest iPhone. */
+const FIRST_SCREEN_KEY_COUNT = 9;
 
 export interface Key {
   label: string;
@@ -22,6 +26,7 @@ interface KeyRowProps {
 export function KeyRow({ keys, textVariant, onInsert }: KeyRowProps) {
   const styles = useStyles();
   const { haptics } = useServices();
+  const shownKeys = useDeferredItems(keys, FIRST_SCREEN_KEY_COUNT);
 
   const pressKey = (key: Key) => {
     haptics.play("selection");
@@ -37,7 +42,7 @@ export function KeyRow({ keys, textVariant, onInsert }: KeyRowProps) {
       style={styles.scroll}
       contentContainerStyle={styles.row}
     >
-      {keys.map((key) => (
+      {shownKeys.map((key) => (
         <Touchable
           key={key.label}
           aria-label={`Insert ${key.label}`}

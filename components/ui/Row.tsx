@@ -3,6 +3,7 @@ import { View, type ViewProps } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import { FontScaleContext } from "@/context/FontScaleContext";
+import { useDeferredItems } from "@/hooks/useDeferredItems";
 import { createThemedStyles, useColors } from "@/hooks/useTheme";
 
 import { Card } from "./Card";
@@ -12,6 +13,7 @@ import { Touchable } from "./Touchable";
 
 export const ROW_MIN_HEIGHT = 56;
 const MIN_TEXT_WIDTH = 108;
+const FIRST_SCREEN_ROW_COUNT = 12;
 
 interface RowProps {
   title: string;
@@ -81,9 +83,10 @@ export function Row({
 /** A card of rows with a line between each two. */
 export function RowGroup({ children, ...props }: ViewProps) {
   const styles = useStyles();
+  const rows = useDeferredItems(Children.toArray(children), FIRST_SCREEN_ROW_COUNT);
   return (
     <Card style={styles.group} {...props}>
-      {Children.toArray(children).map((child, index) => (
+      {rows.map((child, index) => (
         <Fragment key={isValidElement(child) ? child.key : index}>
           {index > 0 && <View style={styles.separator} />}
           {child}

@@ -1,13 +1,21 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  createBottomTabNavigator,
+  type BottomTabBarButtonProps,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import type { PropsWithChildren } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
 import type { IconName } from "@/constants/icons";
 import { TYPOGRAPHY } from "@/constants/theme";
 import { useColors } from "@/hooks/useTheme";
 
 import { createStackNavigator } from "./createStackNavigator";
 import type { LearnRoutes, TabRoutes } from "./routes";
+import { TabLayout } from "./TabLayout";
+import { TAB_MOUNT_INTERVAL_MS } from "./tabTiming";
 import { EarnSetupScreen } from "../earn/EarnSetupScreen";
 import { HomeScreen } from "../home/HomeScreen";
 import { LessonListScreen } from "../learn/LessonListScreen";
@@ -18,13 +26,32 @@ import { SettingsScreen } from "../settings/SettingsScreen";
 
 const TAB_BAR_HEIGHT = 54;
 
-const TAB_ICONS: Record<keyof TabRoutes, { active: IconName; inactive: IconName }> = {
-  Home: { active: "home", inactive: "home-outline" },
-  Learn: { active: "book", inactive: "book-outline" },
-  Earn: { active: "flash", inactive: "flash-outline" },
-  Progress: { active: "stats-chart", inactive: "stats-chart-outline" },
-  Settings: { active: "settings", inactive: "settings-outline" },
+function createIconOptions(active: IconName, inactive: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? active : inactive} color={color} size={24} />
+    ),
+  };
+}
+
+// The navigator renders a tab and its button again whenever one of its options is a new value.
+const TAB_OPTIONS: Record<keyof TabRoutes, BottomTabNavigationOptions> = {
+  Home: createIconOptions("home", "home-outline"),
+  Learn: createIconOptions("book", "book-outline"),
+  Earn: createIconOptions("flash", "flash-outline"),
+  Progress: createIconOptions("stats-chart", "stats-chart-outline"),
+  Settings: createIconOptions("settings", "settings-outline"),
 };
+
+function renderTabLayout({ route, children }: PropsWithChildren<{ route: { name: string } }>) {
+  const tabIndex = Object.keys(TAB_OPTIONS).indexOf(route.name);
+  return <TabLayout mountDelayMs={tabIndex * TAB_MOUNT_INTERVAL_MS}>{children}</TabLayout>;
+}
+
+/** The navigator's own button does not show that it is pressed. */
+function renderTabButton({ href: _href, ref: _ref, ...props }: BottomTabBarButtonProps) {
+  return <Touchable {...props} />;
+}
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const LearnStack = createStackNavigator<LearnRoutes>();
@@ -44,27 +71,24 @@ export function TabNavigator() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
-      screenOptions={({ route }) => ({
+      screenLayout={renderTabLayout}
+      screenOptions={{
+        // `TabLayout` decides when a tab mounts.
+        lazy: false,
         headerShown: false,
+        tabBarButton: renderTabButton,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: TYPOGRAPHY.tab,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        tabBarIcon: ({ focused, color }) => (
-          <Icon
-            name={TAB_ICONS[route.name][focused ? "active" : "inactive"]}
-            color={color}
-            size={24}
-          />
-        ),
-      })}
+      }}
     >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Learn" component={LearnNavigator} />
-      <Tabs.Screen name="Earn" component={EarnSetupScreen} />
-      <Tabs.Screen name="Progress" component={ProgressScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Home" component={HomeScreen} options={TAB_OPTIONS.Home} />
+      <Tabs.Screen name="Learn" component={LearnNavigator} options={TAB_OPTIONS.Learn} />
+      <Tabs.Screen name="Earn" component={EarnSetupScreen} options={TAB_OPTIONS.Earn} />
+      <Tabs.Screen name="Progress" component={ProgressScreen} options={TAB_OPTIONS.Progress} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} options={TAB_OPTIONS.Settings} />
     </Tabs.Navigator>
   );
 }

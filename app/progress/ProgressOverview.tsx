@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SubjectTile } from "@/components/SubjectTile";
@@ -47,9 +46,6 @@ export function ProgressOverview() {
     statistics.answerCounts.filter(({ subjectId }) => subjectId === id),
   );
 
-  // The accuracy rows render after the top of the screen has been shown.
-  const showsAccuracy = useDeferredValue(subjectCounts.length > 0, false);
-
   return (
     <View style={styles.overview}>
       <StatTiles
@@ -68,7 +64,7 @@ export function ProgressOverview() {
       <RowGroup>
         <ReviewRow summary={reviewSummary} />
       </RowGroup>
-      {showsAccuracy && (
+      {subjectCounts.length > 0 && (
         <Section title="Accuracy">
           <RowGroup>
             {subjectCounts.map((count) => (

@@ -12,6 +12,7 @@ import {
   getButton,
   skipTime,
   tapButton,
+  tapTab,
 } from "@/test/support/appScreen";
 
 function launchWithUnlock() {
@@ -71,6 +72,21 @@ test("an unlock of 15 minutes at 23:58 ends at 00:13", async () => {
   jest.setSystemTime(new Date("2027-01-11T23:58:00Z"));
   await launchWithUnlock();
   expect(screen.getByText(/^Locks at (12|0?0):13/)).toBeOnTheScreen();
+});
+
+test("the countdown is current on returning from another tab", async () => {
+  await launchWithUnlock();
+  await tapTab("Settings");
+  await skipTime(4 * MINUTE_MS);
+  await tapTab("Home");
+  expect(screen.getByText("11:00")).toBeOnTheScreen();
+});
+
+test("the countdown goes on under a pushed screen, which a swipe back uncovers", async () => {
+  await launchWithUnlock();
+  await tapButton(/^Restrictions/);
+  await skipTime(4 * MINUTE_MS);
+  expect(screen.getByText("11:00", { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test("the countdown goes on after a relaunch", async () => {

@@ -1,6 +1,10 @@
+import { screen } from "@testing-library/react-native";
+
+import { SECOND_MS } from "@/domain/time";
 import { getBalance } from "@/test/support/appFlows";
 import { launchOnboardedApp } from "@/test/support/appLaunch";
 import {
+  advanceTime,
   finishSheetAnimation,
   getHeading,
   getSheetBackdrop,
@@ -36,6 +40,39 @@ test("a swipe back returns to the previous screen", async () => {
   await openLessonList();
   await swipeBack();
   expect(getHeading("French")).toBeOnTheScreen();
+});
+
+test("the other tabs mount after Home, before they are selected", async () => {
+  const querySettings = () => screen.queryByText("Reset progress", { includeHiddenElements: true });
+  await launchOnboardedApp();
+  expect(querySettings()).toBeNull();
+  await advanceTime(SECOND_MS);
+  expect(querySettings()).toBeOnTheScreen();
+});
+
+describe("a change that is made on another tab", () => {
+  const queryCountdown = () => screen.queryByText(/^End now/, { includeHiddenElements: true });
+
+  beforeEach(async () => {
+    await launchOnboardedApp({ apps: ["clips"], balance: 5 });
+    await tapTab("Earn");
+    await tapButton("Unlock · 5 min");
+    await tapButton("Unlock for 5 minutes");
+  });
+
+  test("does not render the hidden tab at once", () => {
+    expect(queryCountdown()).toBeNull();
+  });
+
+  test("reaches the hidden tab within a second", async () => {
+    await advanceTime(SECOND_MS);
+    expect(queryCountdown()).toBeOnTheScreen();
+  });
+
+  test("is shown as soon as the hidden tab is selected", async () => {
+    await tapTab("Home");
+    expect(queryCountdown()).toBeOnTheScreen();
+  });
 });
 
 describe("a sheet", () => {

@@ -65,7 +65,8 @@ async function handleRun(request: RunRequest): Promise<void> {
     withSandboxError(EMPTY_RESULT, "unavailable", String(error)),
   );
   sendToHost({ type: "finished", result });
-  prepareWorker(request.runtime);
+  // In a later task, because copying the assets to a new worker would hold the result back.
+  setTimeout(() => prepareWorker(request.runtime));
 }
 
 window.addEventListener("message", ({ data }: MessageEvent<string>) => {

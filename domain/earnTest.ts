@@ -75,10 +75,16 @@ export function endTest(document: StoredDocument, now: LocalTime): StoredDocumen
   );
 }
 
-/**
- * Records the answer to the current question, and ends the test after the last one. Returns
- * `document` itself for an empty answer or for any other question, so a resubmission is ignored.
- */
+/** False for an empty answer and for any question but the current one, as on a resubmission. */
+export function isAnswerAccepted(
+  test: EarnTest | null,
+  item: Item,
+  submission: Submission,
+): boolean {
+  return test?.questionIds[test.answers.length] === item.id && isSubmittable(item, submission);
+}
+
+/** Records an accepted answer, and ends the test after the last one. Any other changes nothing. */
 export function answerQuestion(
   document: StoredDocument,
   item: Item,
@@ -86,8 +92,7 @@ export function answerQuestion(
   now: LocalTime,
 ): StoredDocument {
   const test = document.activeTest;
-  if (!test || test.questionIds[test.answers.length] !== item.id) return document;
-  if (!isSubmittable(item, submission)) return document;
+  if (!test || !isAnswerAccepted(test, item, submission)) return document;
 
   const { isCorrect } = gradeSubmission(item, submission);
   const given = submission.given.slice(0, MAX_TYPED_ANSWER_LENGTH);

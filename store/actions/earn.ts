@@ -1,6 +1,6 @@
 import { findItem, loadLevel } from "@/content/loadLevel";
 import { SUBJECTS } from "@/content/subjects";
-import { answerQuestion, beginTest, endTest } from "@/domain/earnTest";
+import { answerQuestion, beginTest, endTest, isAnswerAccepted } from "@/domain/earnTest";
 import { isLengthAllowed, isLevelAllowed } from "@/domain/entitlement";
 import { gradeSubmission } from "@/domain/grading";
 import {
@@ -79,18 +79,12 @@ export async function submitEarnAnswer(
   submission: Submission,
 ): Promise<void> {
   const item = findItem(itemId);
-  if (!item) return;
-  const { document } = context.getState();
-  const answered = answerQuestion(
-    document,
-    item,
-    submission,
-    readLocalTime(context.services.clock),
-  );
-  if (answered === document) return;
+  if (!item || !isAnswerAccepted(context.getState().document.activeTest, item, submission)) return;
 
-  await commitDocument(context, answered);
+  // The miss is written first, so that a kill cannot leave a saved wrong answer out of Review.
   if (!gradeSubmission(item, submission).isCorrect) await ignoreFailure(recordMiss(context, item));
+  const now = readLocalTime(context.services.clock);
+  await commitDocument(context, answerQuestion(context.getState().document, item, submission, now));
 }
 
 /** Replaces the current and later questions of `type` in the active test. Nothing is scored. */

@@ -1,10 +1,10 @@
-import { loadLevel } from "@/content/loadLevel";
+import { findItem, loadLevel } from "@/content/loadLevel";
 import { summarizeReviews } from "@/domain/review";
 import { DAY_MS } from "@/domain/time";
-import { finishTest, FREE_CHOICE } from "@/test/support/storeDriver";
+import { createSubmission, finishTest, FREE_CHOICE } from "@/test/support/storeDriver";
 import { killAtCall, setUpStore } from "@/test/support/storeHarness";
 
-import { REVIEW_COUNTS_KEY } from "../persistence/keys";
+import { DOCUMENT_KEY, REVIEW_COUNTS_KEY } from "../persistence/keys";
 
 const { items } = loadLevel("sql", "foundation");
 const [item] = items;
@@ -37,6 +37,24 @@ test("a question missed in Earn is due at once", async () => {
   const app = await setUpStore();
   const askedItems = await finishTest(app.store, FREE_CHOICE, 4);
   expect(await app.actions.loadDueItemIds()).toEqual([askedItems[4].id]);
+});
+
+test("a kill right after a wrong Earn answer is saved leaves the question due", async () => {
+  const app = await setUpStore();
+  await app.actions.startEarnTest(FREE_CHOICE);
+  const question = findItem(app.document.activeTest.questionIds[0]);
+  const { write } = app.services.storage;
+  const killed = new Promise((resolve) => {
+    app.services.storage.write = async (key, value) => {
+      await write(key, value);
+      if (key === DOCUMENT_KEY) await new Promise(() => resolve());
+    };
+  });
+  void app.actions.submitEarnAnswer(question.id, createSubmission(question, false));
+  await killed;
+  app.services.storage.write = write;
+  await app.relaunch();
+  expect(await app.actions.loadDueItemIds()).toEqual([question.id]);
 });
 
 test("it is due again 1, 3, 7 and 21 days after each right answer, and then never", async () => {

@@ -45,6 +45,7 @@ function createContext(
     launch: {
       startMonotonicMs: services.clock.read().monotonicMs,
       interruptedTestId: document.activeTest?.id ?? null,
+      endedSessionId: null,
       wasRejectedAsUnauthorized: false,
       billingRequestCount: 0,
       appliedBillingRequest: 0,

@@ -45,6 +45,8 @@ export interface LaunchState {
   startMonotonicMs: number;
   /** The test that was running when the previous process ended. */
   interruptedTestId: string | null;
+  /** The latest unlock that the system has ended, which stays active until that can be written. */
+  endedSessionId: string | null;
   /** True once a native call has failed as unauthorized, since the status itself can be stale. */
   wasRejectedAsUnauthorized: boolean;
   /** Numbers the billing requests, so that a slow response cannot replace a later one. */

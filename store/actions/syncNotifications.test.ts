@@ -29,6 +29,14 @@ test.each(["endUnlockEarly", "resetProgress"])("%s cancels the warning", async (
   expect(scheduled).toEqual({});
 });
 
+test("End early cancels the warning even if its refund cannot be written", async () => {
+  const { app, scheduled } = await setUpNotifications();
+  await app.actions.startUnlock(ALL, 5);
+  app.setDiskFull(true);
+  await expect(app.actions.endUnlockEarly()).rejects.toMatchObject({ code: "storageFailed" });
+  expect(scheduled).toEqual({});
+});
+
 test("a reminder is scheduled two days before a trial is charged", async () => {
   const { scheduled } = await setUpNotifications({ isPlus: true });
   expect(scheduled.trialReminder.deliveryMs).toBe(START_MS + 5 * DAY_MS);

@@ -5,8 +5,10 @@ import type { ClockReading } from "@/types/clockReading";
 
 import { ignoreFailure, type StoreContext, type StoreState } from "../storeContext";
 
-function getRelockWarningDelayMs({ document }: StoreState, now: ClockReading): number {
-  return document.activeUnlock ? getRemainingMs(document.activeUnlock, now) - MINUTE_MS : 0;
+function getRelockWarningDelayMs(context: StoreContext, now: ClockReading): number {
+  const session = context.getState().document.activeUnlock;
+  if (!session || session.id === context.launch.endedSessionId) return 0;
+  return getRemainingMs(session, now) - MINUTE_MS;
 }
 
 function getTrialReminderDelayMs({ entitlement }: StoreState, now: ClockReading): number {
@@ -31,7 +33,7 @@ async function scheduleNotifications(context: StoreContext): Promise<void> {
       id: "relockWarning",
       title: "One minute left",
       body: "Your apps lock again in a minute.",
-      delayMs: getRelockWarningDelayMs(state, now),
+      delayMs: getRelockWarningDelayMs(context, now),
     },
     {
       id: "trialReminder",

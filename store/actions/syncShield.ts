@@ -40,6 +40,7 @@ export async function recordUnlockEnd(context: StoreContext): Promise<Refund | n
   const { document } = context.getState();
   const session = document.activeUnlock;
   if (!session) return null;
+  context.launch.endedSessionId = session.id;
 
   const { unlock } = await screenTime.getStatus();
   const endedAt = unlock?.endedAt ?? clock.read();

@@ -56,7 +56,5 @@ export async function startUnlock(
 export async function endUnlockEarly(context: StoreContext): Promise<Refund | null> {
   if (!context.getState().document.activeUnlock) return null;
   await context.services.screenTime.endUnlock();
-  const refund = await recordUnlockEnd(context);
-  await syncNotifications(context);
-  return refund;
+  return recordUnlockEnd(context).finally(() => syncNotifications(context));
 }

@@ -74,10 +74,19 @@ export const CODE_SCENES: Scene[] = [
     },
     expectedText: "Start over?",
   }),
+  createItemScene("learn", JAVASCRIPT_ITEM, {
+    name: "code-leave",
+    async navigate(app) {
+      await enterAnswer(app, JAVASCRIPT_ITEM, true);
+      await app.pressButtons("Close lesson");
+    },
+    expectedText: "Leave this exercise?",
+  }),
   createItemScene("earn", JAVASCRIPT_ITEM, {
     name: "code-error",
     navigate: (app) => runSource(app, "const total = 3;\nconsole.log(totl);"),
     expectedText: "Incorrect",
+    getScrollTarget: (app) => app.page.getByText("ReferenceError"),
   }),
   createItemScene("earn", JAVASCRIPT_ITEM, {
     name: "code-timeout",

@@ -89,6 +89,15 @@ export const HOME_SCENES: Scene[] = [
     expectedText: "Unlock for 10 minutes",
   },
   {
+    name: "unlock-category",
+    setup: PLUS_USER,
+    async navigate(app) {
+      await openUnlockSheet(app);
+      await app.selectRadio("Only category 1");
+    },
+    expectedText: "Anything you also picked by itself stays locked",
+  },
+  {
     name: "unlock-balance-1",
     setup: ONE_MINUTE,
     navigate: openUnlockSheet,

@@ -1,11 +1,16 @@
 import type { Lesson, LessonSummary } from "@/types/lesson";
 import type { LessonProgress } from "@/types/lessonProgress";
 
+/** Searches from the latest record, since screens mostly ask about recent lessons. */
 export function findProgress(
   records: LessonProgress[],
   lessonId: string,
 ): LessonProgress | undefined {
-  return records.find((record) => record.lessonId === lessonId);
+  return records.findLast((record) => record.lessonId === lessonId);
+}
+
+function isLessonDone(records: LessonProgress[], lessonId: string): boolean {
+  return findProgress(records, lessonId)?.status === "done";
 }
 
 /** Indexed once for each list of records, which is immutable. */
@@ -45,7 +50,7 @@ export function completeItem(
   const isLessonFinished = remainingItemIds.length === 0;
   const updated: LessonProgress = {
     lessonId: lesson.id,
-    status: isLessonFinished || getDoneLessonIds(records).has(lesson.id) ? "done" : "inProgress",
+    status: isLessonFinished || isLessonDone(records, lesson.id) ? "done" : "inProgress",
     completedItemIds: isLessonFinished
       ? []
       : lesson.itemIds.filter((id) => !remainingItemIds.includes(id)),
@@ -63,6 +68,6 @@ export function findNextLesson(
   const lessonIds = lessons.map(({ id }) => id);
   const latestRecord = records.findLast((record) => lessonIds.includes(record.lessonId));
   const startIndex = latestRecord ? lessonIds.indexOf(latestRecord.lessonId) : 0;
-  const doneIds = getDoneLessonIds(records);
-  return [...lessons.slice(startIndex), ...lessons].find(({ id }) => !doneIds.has(id));
+  const candidates = [...lessons.slice(startIndex), ...lessons.slice(0, startIndex)];
+  return candidates.find(({ id }) => !isLessonDone(records, id));
 }

@@ -75,5 +75,5 @@ const useStyles = createThemedStyles((colors) => ({
   line: { flexDirection: "row", paddingRight: SPACING.sm },
   errorLine: { backgroundColor: colors.codeErrorLine },
   lineNumber: { paddingRight: SPACING.md, textAlign: "right" },
-  lineText: { flex: 1 },
+  lineText: { flex: 1, minWidth: 0 },
 }));

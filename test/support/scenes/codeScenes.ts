@@ -86,12 +86,13 @@ export const CODE_SCENES: Scene[] = [
     name: "code-error",
     navigate: (app) => runSource(app, "const total = 3;\nconsole.log(totl);"),
     expectedText: "Incorrect",
-    getScrollTarget: (app) => app.page.getByText("ReferenceError"),
+    getScrollTarget: getOutput,
   }),
   createItemScene("earn", JAVASCRIPT_ITEM, {
     name: "code-timeout",
     navigate: (app) => runSource(app, "while (true) {}"),
     expectedText: "Incorrect",
+    getScrollTarget: getOutput,
     hasLongTimers: true,
   }),
   createItemScene("earn", JAVASCRIPT_ITEM, {

@@ -9,6 +9,9 @@ import type { CodeRuntime } from "@/types/subject";
 import { CodeLine } from "./CodeLine";
 import { Text } from "../ui/Text";
 
+/** Above this many lines, renumbering them takes longer than a frame. */
+const LONG_PROGRAM_LINE_COUNT = 50;
+
 interface LineProps extends SourceLine {
   runtime: CodeRuntime;
   lineNumber: number;
@@ -53,8 +56,10 @@ interface EditorLinesProps {
 
 export function EditorLines({ lines, runtime, gutterWidth, errorLine }: EditorLinesProps) {
   const keys = createLineKeys(lines);
-  // A line break renumbers every later line. That is rendered after the edit has been shown.
-  const numberedKeys = useDeferredValue(keys);
+  // A line break renumbers every later line. A long program shows the edit first.
+  const deferredKeys = useDeferredValue(keys);
+  const keepsNumbers = keys.length > LONG_PROGRAM_LINE_COUNT && keys.length !== deferredKeys.length;
+  const numberedKeys = keepsNumbers ? deferredKeys : keys;
   const lineNumbers = new Map(numberedKeys.map((key, index) => [key, index + 1]));
   return lines.map((line, index) => {
     const key = keys[index] ?? "";

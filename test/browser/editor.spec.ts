@@ -51,10 +51,14 @@ test("a smart quote in the middle of a line leaves the cursor after it", async (
   await expect(editor).toHaveValue('log("ok")');
 });
 
-test("a new first line renumbers the lines after it", async ({ app }) => {
-  const editor = await openEmptyEditor(app, "python");
-  await editor.pressSequentially("b\nc");
-  await editor.press("Control+Home");
-  await editor.pressSequentially("a\n");
-  await expect(editor.locator("xpath=../div")).toHaveText("1a2b3c");
-});
+for (const lineCount of [3, 100]) {
+  test(`a new first line renumbers the ${lineCount} lines after it`, async ({ app }) => {
+    const editor = await openEmptyEditor(app, "python");
+    const lines = Array.from({ length: lineCount }, (_, index) => `(${index})`);
+    await editor.fill(lines.join("\n"));
+    await editor.press("Control+Home");
+    await editor.pressSequentially("a\n");
+    const numberedLines = ["a", ...lines].map((line, index) => `${index + 1}${line}`);
+    await expect(editor.locator("xpath=../div")).toHaveText(numberedLines.join(""));
+  });
+}

@@ -1,12 +1,12 @@
-import { useEffect, useState } from "react";
+import { useContext, useEffect, useState } from "react";
 
+import { IsInHiddenTabContext } from "@/context/IsInHiddenTabContext";
 import { SECOND_MS } from "@/domain/time";
 import { getRemainingMs, getRemainingSeconds } from "@/domain/unlockTime";
 import { readLocalTime } from "@/store/storeContext";
 import type { UnlockSession } from "@/types/unlockSession";
 import { formatLocalTime } from "@/utils/formatting";
 
-import { useIsSelectedRoute } from "./useIsSelectedRoute";
 import { useServices } from "./useServices";
 
 /** Re-renders its component each time the countdown's second changes, except in a hidden tab. */
@@ -15,20 +15,20 @@ export function useCountdown(session: UnlockSession): {
   endTimeText: string;
 } {
   const { clock } = useServices();
-  const isSelected = useIsSelectedRoute();
-  const [isTicking, setIsTicking] = useState(isSelected);
+  const isInHiddenTab = useContext(IsInHiddenTabContext);
+  const [isPaused, setIsPaused] = useState(isInHiddenTab);
   const [now, setNow] = useState(() => clock.read());
-  if (isTicking !== isSelected) {
-    setIsTicking(isSelected);
+  if (isPaused !== isInHiddenTab) {
+    setIsPaused(isInHiddenTab);
     setNow(clock.read());
   }
   const remainingMs = getRemainingMs(session, now);
 
   useEffect(() => {
-    if (!isTicking) return;
+    if (isPaused) return;
     const timeout = setTimeout(() => setNow(clock.read()), remainingMs % SECOND_MS || SECOND_MS);
     return () => clearTimeout(timeout);
-  }, [clock, isTicking, now, remainingMs]);
+  }, [clock, isPaused, now, remainingMs]);
 
   return {
     remainingSeconds: getRemainingSeconds(session, now),

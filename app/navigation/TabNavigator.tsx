@@ -15,7 +15,6 @@ import { useColors } from "@/hooks/useTheme";
 import { createStackNavigator } from "./createStackNavigator";
 import type { LearnRoutes, TabRoutes } from "./routes";
 import { TabLayout } from "./TabLayout";
-import { TAB_MOUNT_INTERVAL_MS } from "./tabTiming";
 import { EarnSetupScreen } from "../earn/EarnSetupScreen";
 import { HomeScreen } from "../home/HomeScreen";
 import { LessonListScreen } from "../learn/LessonListScreen";
@@ -43,12 +42,11 @@ const TAB_OPTIONS: Record<keyof TabRoutes, BottomTabNavigationOptions> = {
   Settings: createIconOptions("settings", "settings-outline"),
 };
 
-function renderTabLayout({ route, children }: PropsWithChildren<{ route: { name: string } }>) {
-  const tabIndex = Object.keys(TAB_OPTIONS).indexOf(route.name);
-  return <TabLayout mountDelayMs={tabIndex * TAB_MOUNT_INTERVAL_MS}>{children}</TabLayout>;
+function renderTabLayout({ children }: PropsWithChildren) {
+  return <TabLayout>{children}</TabLayout>;
 }
 
-/** The navigator's own button does not show that it is pressed. */
+/** The navigator's own button does not show a press. `Touchable` takes no `href` or `ref`. */
 function renderTabButton({ href: _href, ref: _ref, ...props }: BottomTabBarButtonProps) {
   return <Touchable {...props} />;
 }

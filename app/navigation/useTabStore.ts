@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 
 import { OpenStoreContext } from "@/context/OpenStoreContext";
 import { useRequiredContext } from "@/hooks/useRequiredContext";
@@ -9,7 +9,8 @@ import { HIDDEN_UPDATE_DELAY_MS } from "./tabTiming";
 
 /**
  * Returns the store for one tab. While the tab is hidden its listeners are called late, so that it
- * does not render in the same frame as the screen that the user is waiting for.
+ * does not render in the same frame as the screen that the user is waiting for. `getState` is
+ * always current.
  */
 export function useTabStore(): Store {
   const store = useRequiredContext(OpenStoreContext, "OpenStoreContext");
@@ -32,11 +33,11 @@ export function useTabStore(): Store {
     };
   }, [store, navigation, listeners]);
 
-  return {
-    ...store,
-    subscribe(listener) {
+  return useMemo(() => {
+    const subscribe = (listener: () => void) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
-    },
-  };
+    };
+    return { ...store, subscribe };
+  }, [store, listeners]);
 }

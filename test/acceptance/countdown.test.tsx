@@ -1,8 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
 import { MINUTE_MS, SECOND_MS } from "@/domain/time";
-import { device, earnMinutes, isAppShielded, prepareDevice } from "@/test/support/appDevice";
-import { getBalance } from "@/test/support/appFlows";
+import {
+  device,
+  earnMinutes,
+  isAppShielded,
+  prepareDevice,
+  seedQuestions,
+} from "@/test/support/appDevice";
+import { answerQuestions, endTest, getBalance, isChoice, startTest } from "@/test/support/appFlows";
 import { launchApp, launchOnboardedApp, relaunchApp, terminateApp } from "@/test/support/appLaunch";
 import {
   advanceTime,
@@ -12,6 +18,7 @@ import {
   getButton,
   skipTime,
   tapButton,
+  tapElement,
   tapTab,
 } from "@/test/support/appScreen";
 
@@ -87,6 +94,20 @@ test("the countdown goes on under a pushed screen, which a swipe back uncovers",
   await tapButton(/^Restrictions/);
   await skipTime(4 * MINUTE_MS);
   expect(screen.getByText("11:00", { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test("the countdown of a test's result goes on under a lesson", async () => {
+  await launchWithUnlock();
+  seedQuestions(([item]) => isChoice(item) && item.lessonId !== null);
+  await startTest();
+  await answerQuestions(0, 1);
+  await endTest();
+  await tapElement(screen.getByText(/^The answer:/));
+  await tapButton("Open the lesson");
+  await skipTime(4 * MINUTE_MS);
+  expect(screen.getAllByText(/ left$/, { includeHiddenElements: true }).at(-1)).toHaveTextContent(
+    "11:00 left",
+  );
 });
 
 test("the countdown goes on after a relaunch", async () => {

@@ -6,6 +6,7 @@ import { launchOnboardedApp } from "@/test/support/appLaunch";
 import {
   advanceTime,
   finishSheetAnimation,
+  getAnnouncements,
   getHeading,
   getSheetBackdrop,
   queryHeading,
@@ -48,6 +49,22 @@ test("the other tabs mount after Home, before they are selected", async () => {
   expect(querySettings()).toBeNull();
   await advanceTime(SECOND_MS);
   expect(querySettings()).toBeOnTheScreen();
+});
+
+describe("a banner in a hidden tab", () => {
+  beforeEach(async () => {
+    await launchOnboardedApp({ balance: 600 });
+    await advanceTime(SECOND_MS);
+  });
+
+  test("is not announced", () => {
+    expect(getAnnouncements()).toEqual([]);
+  });
+
+  test("is announced at the first visit to that tab only", async () => {
+    for (const tabName of ["Earn", "Home", "Earn"]) await tapTab(tabName);
+    expect(getAnnouncements()).toEqual([expect.stringContaining("Your balance is full")]);
+  });
 });
 
 describe("a change that is made on another tab", () => {

@@ -1,11 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { useEffect, useState } from "react";
 
+import { SECOND_MS } from "@/domain/time";
+import { StackContainer } from "@/services/adapters/StackContainer";
 import { FakeTokenLabel } from "@/test/fakes/FakeTokenLabel";
 import { device, prepareDevice } from "@/test/support/appDevice";
 import { answerQuestions, getBalance, startTest } from "@/test/support/appFlows";
 import { launchApp, takeConsoleMessages } from "@/test/support/appLaunch";
-import { getHeading, runAndSettle, tapButton } from "@/test/support/appScreen";
+import { advanceTime, getHeading, runAndSettle, tapButton, tapTab } from "@/test/support/appScreen";
 
 const ERROR_MESSAGE = "TokenLabel failed to render.";
 
@@ -57,4 +59,28 @@ test("recovery does not follow the launch link again", async () => {
   await causeRenderError();
   await tapButton("Back to Home");
   expect(getBalance(5)).toBeOnTheScreen();
+});
+
+describe("a render error in a tab that was never opened", () => {
+  function ThrowingLearnStack({ screens }) {
+    if (screens[0].key.startsWith("Subjects")) throw new Error("The Learn stack failed to render.");
+    return <StackContainer screens={screens} />;
+  }
+
+  beforeEach(async () => {
+    await prepareDevice({ balance: 5 });
+    await launchApp({ StackContainer: ThrowingLearnStack });
+    await advanceTime(SECOND_MS);
+    expect(takeConsoleMessages()).toHaveLength(1);
+  });
+
+  test("leaves Home usable", () => {
+    expect(getBalance(5)).toBeOnTheScreen();
+  });
+
+  test("shows the recovery screen when that tab is opened", async () => {
+    await tapTab("Learn");
+    expect(takeConsoleMessages()).toHaveLength(1);
+    expect(getHeading("Something went wrong")).toBeOnTheScreen();
+  });
 });

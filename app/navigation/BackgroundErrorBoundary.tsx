@@ -1,0 +1,18 @@
+import { Component, type PropsWithChildren } from "react";
+
+type BoundaryProps = PropsWithChildren<{ isInBackground: boolean }>;
+
+/** Holds a render error back until `isInBackground` is false, and then passes it up. */
+export class BackgroundErrorBoundary extends Component<BoundaryProps, { error: Error | null }> {
+  state = { error: null };
+
+  static getDerivedStateFromError(error: Error) {
+    return { error };
+  }
+
+  render() {
+    if (!this.state.error) return this.props.children;
+    if (this.props.isInBackground) return null;
+    throw this.state.error;
+  }
+}

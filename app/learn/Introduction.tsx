@@ -15,7 +15,7 @@ import { useDeferredItems } from "@/hooks/useDeferredItems";
 import type { IntroductionBlock, Lesson } from "@/types/lesson";
 import type { Subject } from "@/types/subject";
 
-const FIRST_SCREEN_BLOCK_COUNT = 2;
+const INITIAL_BLOCK_COUNT = 2;
 
 function ProseTable({ columns, rows }: { columns: string[]; rows: string[][] }) {
   return (
@@ -84,7 +84,7 @@ function Block({ block, subject }: { block: IntroductionBlock; subject: Subject 
 }
 
 export function Introduction({ lesson }: { lesson: Lesson }) {
-  return useDeferredItems(lesson.introduction, FIRST_SCREEN_BLOCK_COUNT).map((block, index) => (
+  return useDeferredItems(lesson.introduction, INITIAL_BLOCK_COUNT).map((block, index) => (
     <Block key={index} block={block} subject={SUBJECTS[lesson.subjectId]} />
   ));
 }

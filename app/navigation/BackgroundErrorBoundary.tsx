@@ -2,7 +2,7 @@ import { Component, type PropsWithChildren } from "react";
 
 type BoundaryProps = PropsWithChildren<{ isInBackground: boolean }>;
 
-/** Holds a render error back until `isInBackground` is false, and then passes it up. */
+/** Catches a render error, and rethrows it once `isInBackground` is false. */
 export class BackgroundErrorBoundary extends Component<BoundaryProps, { error: Error | null }> {
   state = { error: null };
 

@@ -8,7 +8,7 @@ import { BackgroundErrorBoundary } from "./BackgroundErrorBoundary";
 import { TAB_MOUNT_INTERVAL_MS } from "./tabTiming";
 import { useTabStore } from "./useTabStore";
 
-/** Mounts a tab when it is selected, or earlier in a render that any input interrupts. */
+/** Mounts a tab when it is selected, or earlier in a low-priority render. */
 export function TabLayout({ children }: PropsWithChildren) {
   const store = useTabStore();
   const { name } = useRoute();

@@ -9,7 +9,7 @@ import type { CodeRuntime } from "@/types/subject";
 import { CodeLine } from "./CodeLine";
 import { Text } from "../ui/Text";
 
-/** Above this many lines, renumbering them takes longer than a frame. */
+/** A program with more lines than this is renumbered in a deferred render. */
 const LONG_PROGRAM_LINE_COUNT = 50;
 
 interface LineProps extends SourceLine {
@@ -58,8 +58,9 @@ export function EditorLines({ lines, runtime, gutterWidth, errorLine }: EditorLi
   const keys = createLineKeys(lines);
   // A line break renumbers every later line. A long program shows the edit first.
   const deferredKeys = useDeferredValue(keys);
-  const keepsNumbers = keys.length > LONG_PROGRAM_LINE_COUNT && keys.length !== deferredKeys.length;
-  const numberedKeys = keepsNumbers ? deferredKeys : keys;
+  const defersRenumbering =
+    keys.length > LONG_PROGRAM_LINE_COUNT && keys.length !== deferredKeys.length;
+  const numberedKeys = defersRenumbering ? deferredKeys : keys;
   const lineNumbers = new Map(numberedKeys.map((key, index) => [key, index + 1]));
   return lines.map((line, index) => {
     const key = keys[index] ?? "";
